@@ -11,3 +11,7 @@ export function joinWithConjunction(items: readonly string[], conjunction: strin
   const leadingItems = joinWithCommas(items.slice(0, -1));
   return joinNonEmpty([leadingItems, ...items.slice(-1)], ` ${conjunction} `);
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -43,8 +43,7 @@ function formatBritishTime(hour: number, minute: number, hour24: boolean): strin
   const isMidnightOrNoon = clockHour === 12 && minute === 0;
   if (hour24 || isMidnightOrNoon) return formatAmericanTime(hour, minute, hour24);
   if (minute === 0) return `It is ${clockHour} o'clock ${getDayPeriodName(DAY_PERIODS, hour)}`;
-  // Speech engines read a lowercase "am" as the verb.
-  return `${formatDigitalTime(clockHour, minute)} ${hour < 12 ? 'AM' : 'pm'}`;
+  return `${formatDigitalTime(clockHour, minute)} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 export const americanEnglish: PhraseBook = {
