@@ -1,0 +1,37 @@
+import { polish } from './polish';
+
+it.each([
+  [polish.formatTime(0, 0, true), 'Jest północ'],
+  [polish.formatTime(0, 5, true), 'Jest 5 minut po północy'],
+  [polish.formatTime(2, 0, true), 'Jest godzina druga'],
+  [polish.formatTime(20, 1, true), 'Jest dwudziesta zero 1'],
+  [polish.formatTime(21, 21, true), 'Jest dwudziesta pierwsza 21'],
+  [polish.formatTime(0, 30, false), 'Jest dwunasta 30 w nocy'],
+  [polish.formatTime(7, 0, false), 'Jest godzina siódma rano'],
+  [polish.formatTime(12, 0, false), 'Jest południe'],
+  [polish.formatTime(13, 5, false), 'Jest pierwsza zero 5 po południu'],
+  [polish.formatTime(21, 21, false), 'Jest dziewiąta 21 wieczorem'],
+  [polish.formatRemaining(60), 'Została jedna minuta'],
+  [polish.formatRemaining(2 * 60), 'Zostały dwie minuty'],
+  [polish.formatRemaining(12 * 60), 'Zostało 12 minut'],
+  [polish.formatRemaining(21 * 60), 'Zostało 21 minut'],
+  [polish.formatRemaining(112 * 60), 'Zostało 112 minut'],
+  [polish.formatElapsed(1), 'Minęła jedna sekunda'],
+  [polish.formatElapsed(22 * 60), 'Minęły dwadzieścia dwie minuty'],
+  [polish.formatElapsed(5 * 3600 + 2 * 60), 'Minęło 5 godzin i dwie minuty'],
+  [polish.formatRound(1, 1), 'Runda pierwsza z jednej'],
+  [polish.formatRound(3, 8), 'Runda trzecia z ośmiu'],
+  [polish.formatRound(20, 21), 'Runda dwudziesta z dwudziestu jeden'],
+  [polish.formatRound(32, 40), 'Runda trzydziesta druga z czterdziestu'],
+  [polish.formatStarted('Tea'), 'Tea, start'],
+  [polish.formatFinished('Tea'), 'Tea, koniec'],
+  [polish.formatCount(2), '2'],
+  [polish.formatTimerName(2), 'Minutnik 2'],
+  [polish.joinParts(['Pasta', '', 'Work']), 'Pasta, Work'],
+  [polish.paused, 'wstrzymano'],
+  [polish.noRuns, 'Żaden harmonogram nie jest uruchomiony'],
+  [polish.voiceSample, 'Tak będą brzmiały komunikaty.'],
+  [polish.timingTest, 'To jest komunikat testowy przy wyłączonym ekranie.'],
+])('Polish phrase "%s" equals "%s"', (actual, expected) => {
+  expect(actual).toBe(expected);
+});

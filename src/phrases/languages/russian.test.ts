@@ -1,0 +1,37 @@
+import { russian } from './russian';
+
+it.each([
+  [russian.formatTime(0, 0, true), 'Сейчас полночь'],
+  [russian.formatTime(0, 5, true), 'Сейчас 0 часов 5 минут'],
+  [russian.formatTime(1, 1, true), 'Сейчас 1 час одна минута'],
+  [russian.formatTime(21, 21, true), 'Сейчас 21 час двадцать одна минута'],
+  [russian.formatTime(0, 12, false), 'Сейчас 12 часов 12 минут ночи'],
+  [russian.formatTime(4, 0, false), 'Сейчас 4 часа утра'],
+  [russian.formatTime(12, 0, false), 'Сейчас полдень'],
+  [russian.formatTime(14, 2, false), 'Сейчас 2 часа две минуты дня'],
+  [russian.formatTime(21, 0, false), 'Сейчас 9 часов вечера'],
+  [russian.formatRemaining(60), 'Осталась одна минута'],
+  [russian.formatRemaining(2 * 60), 'Осталось две минуты'],
+  [russian.formatRemaining(11 * 60), 'Осталось 11 минут'],
+  [russian.formatRemaining(102 * 60), 'Осталось сто две минуты'],
+  [russian.formatRemaining(112 * 60), 'Осталось 112 минут'],
+  [russian.formatRemaining(21 * 3600 + 5 * 60), 'Остался 21 час 5 минут'],
+  [russian.formatElapsed(42), 'Прошло сорок две секунды'],
+  [russian.formatElapsed(21 * 60), 'Прошла двадцать одна минута'],
+  [russian.formatElapsed(21 * 3600), 'Прошёл 21 час'],
+  [russian.formatRound(3, 8), 'Раунд 3 из восьми'],
+  [russian.formatRound(1, 12), 'Раунд 1 из двенадцати'],
+  [russian.formatRound(2, 40), 'Раунд 2 из сорока'],
+  [russian.formatRound(2, 21), 'Раунд 2 из двадцати одного'],
+  [russian.formatStarted('Tea'), 'Tea, старт'],
+  [russian.formatFinished('Tea'), 'Tea, время вышло'],
+  [russian.formatCount(2), '2'],
+  [russian.formatTimerName(2), 'Таймер 2'],
+  [russian.joinParts(['Pasta', '', 'Work']), 'Pasta, Work'],
+  [russian.paused, 'на паузе'],
+  [russian.noRuns, 'Нет запущенных расписаний'],
+  [russian.voiceSample, 'Так будут звучать ваши оповещения.'],
+  [russian.timingTest, 'Это проверочное оповещение при выключенном экране.'],
+])('Russian phrase "%s" equals "%s"', (actual, expected) => {
+  expect(actual).toBe(expected);
+});
