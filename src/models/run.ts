@@ -67,7 +67,7 @@ export type BootReference = z.infer<typeof bootReferenceSchema>;
 export const runStateSchema = z.object({
   runs: z.array(runSchema),
   occurrences: z.array(occurrenceSchema),
-  /** Announcements due before this instant are silent. It can be in the past. */
+  /** Announcements are silent until this instant. It can be in the past. */
   mutedUntil: z.nullable(epochMsSchema),
   timingTest: z.nullable(timingTestSchema),
   /** The clock readings at the latest change, which reveal that the clock was set since. */

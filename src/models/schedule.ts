@@ -4,8 +4,7 @@ import { countSchema, createRangeSchema, epochMsSchema, idSchema, nameSchema } f
 import { MAX_PERIOD_COUNT, MAX_ROUND_COUNT } from './limits';
 import { type Period, periodSchema } from './period';
 
-/** The fields of a schedule without its periods, which are stored under their own key. */
-export const scheduleFieldsSchema = z.object({
+const scheduleFieldsSchema = z.object({
   id: idSchema,
   name: nameSchema,
   kind: z.enum(['planned', 'manual']),
@@ -14,12 +13,12 @@ export const scheduleFieldsSchema = z.object({
   /** Start days; 0 is Sunday. */
   weekdays: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.maxLength(7)),
   /** Local wall-clock time, "HH:mm". */
-  startTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'startTimeInvalid')),
+  startTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
   onceDate: z.nullable(z.iso.date('dateRequired')),
   repeat: z.enum(['weekly', 'once']),
   /** Local date of the start that "Skip next" omits. */
   skippedDate: z.nullable(z.iso.date()),
-  roundCount: createRangeSchema(1, MAX_ROUND_COUNT, 'roundCountOutOfRange'),
+  roundCount: z.int().check(z.gte(1), z.lte(MAX_ROUND_COUNT)),
   /** Set on a quick timer: a temporary manual schedule that is deleted when its run ends. */
   quickTimerType: z.nullable(z.enum(['duration', 'until', 'since'])),
   /** Incremented when the periods or times change. A run with another value is out of date. */
@@ -28,26 +27,28 @@ export const scheduleFieldsSchema = z.object({
   updatedAt: epochMsSchema,
 });
 
-export const scheduleSchema = z
-  .extend(scheduleFieldsSchema, {
-    periods: z
-      .array(periodSchema)
-      .check(z.minLength(1, 'periodRequired'), z.maxLength(MAX_PERIOD_COUNT, 'tooManyPeriods')),
-  })
-  .check(
-    z.refine(({ kind, repeat, weekdays }) => kind === 'manual' || repeat === 'once' || weekdays.length > 0, {
-      path: ['weekdays'],
-      error: 'weekdayRequired',
-    }),
-    z.refine(({ kind, repeat, onceDate }) => kind === 'manual' || repeat === 'weekly' || onceDate !== null, {
-      path: ['onceDate'],
-      error: 'dateRequired',
-    }),
-    z.refine(({ kind, roundCount }) => kind === 'manual' || roundCount === 1, {
-      path: ['roundCount'],
-      error: 'roundsNeedManualSchedule',
-    }),
-  );
+/** A schedule without its periods, which are stored under their own key. */
+export const scheduleRecordSchema = scheduleFieldsSchema.check(
+  z.refine(({ kind, repeat, weekdays }) => kind === 'manual' || repeat === 'once' || weekdays.length > 0, {
+    path: ['weekdays'],
+    error: 'weekdayRequired',
+  }),
+  z.refine(({ kind, repeat, onceDate }) => kind === 'manual' || repeat === 'weekly' || onceDate !== null, {
+    path: ['onceDate'],
+    error: 'dateRequired',
+  }),
+  z.refine(({ kind, roundCount }) => kind === 'manual' || roundCount === 1, { path: ['roundCount'] }),
+  z.refine(({ kind, active }) => kind === 'planned' || !active, { path: ['active'] }),
+  z.refine(({ kind, quickTimerType }) => kind === 'manual' || quickTimerType === null, {
+    path: ['quickTimerType'],
+  }),
+);
+
+export const scheduleSchema = z.safeExtend(scheduleRecordSchema, {
+  periods: z
+    .array(periodSchema)
+    .check(z.minLength(1, 'periodRequired'), z.maxLength(MAX_PERIOD_COUNT, 'tooManyPeriods')),
+});
 
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type ScheduleKind = Schedule['kind'];

@@ -1,0 +1,138 @@
+import type { Run } from '@/models/run';
+import type { Schedule } from '@/models/schedule';
+
+import { SECOND_MS } from './localTime';
+import {
+  countAnnouncements,
+  getAnnouncementAt,
+  getNextEventAt,
+  getNextPosition,
+  getPeriodSpan,
+  listFinalCountInstants,
+  type PeriodSpan,
+} from './timeline';
+
+/** A finish event that is found later than this is missed. */
+export const MAX_FINISH_DELAY_MS = 60_000;
+/** A message or recording that is found later than this waits for its next announcement. */
+const MAX_MESSAGE_DELAY_MS = 30_000;
+
+export interface RunEvent {
+  type: 'announcement' | 'count' | 'finish';
+  dueAt: number;
+  runId: string;
+  schedule: Schedule;
+  span: PeriodSpan;
+  roundIndex: number;
+  isFirstInPeriod: boolean;
+  isFirstInRound: boolean;
+  /** False if the user joined the run after `dueAt`, so that the delay says nothing about the device. */
+  isMeasured: boolean;
+}
+
+export interface RunAdvance {
+  run: Run;
+  events: RunEvent[];
+  /** The scheduled end of the last period, once it has passed. */
+  finishedAt: number | null;
+}
+
+interface DueEvents {
+  events: RunEvent[];
+  missedCount: number;
+}
+
+function createEvent(
+  type: RunEvent['type'],
+  dueAt: number,
+  run: Run,
+  schedule: Schedule,
+  span: PeriodSpan,
+): RunEvent {
+  const isFirstInPeriod = run.nextAnnounceAt <= span.startedAt;
+  return {
+    type,
+    dueAt,
+    runId: run.id,
+    schedule,
+    span,
+    roundIndex: run.roundIndex,
+    isFirstInPeriod,
+    isFirstInRound: isFirstInPeriod && run.periodIndex === 0,
+    isMeasured: true,
+  };
+}
+
+/** An 08:00–22:00 hourly schedule also speaks at 22:00, because nothing else claims that instant. */
+function hasClosingAnnouncement(
+  run: Run,
+  schedule: Schedule,
+  { period, startedAt, endAt }: PeriodSpan,
+): boolean {
+  return (
+    period.mode === 'time' &&
+    getNextPosition(run, schedule) === null &&
+    (endAt - startedAt) % (period.frequencySec * SECOND_MS) === 0
+  );
+}
+
+function getEventsOfEndedPeriod(run: Run, schedule: Schedule, span: PeriodSpan, now: number): DueEvents {
+  const missedCount = countAnnouncements(span, span.endAt) - countAnnouncements(span, run.nextAnnounceAt - 1);
+  const hasFinishEvent = span.period.finishEvent !== 'none';
+  if (!hasFinishEvent && !hasClosingAnnouncement(run, schedule, span)) return { events: [], missedCount };
+  if (now - span.endAt > MAX_FINISH_DELAY_MS) return { events: [], missedCount: missedCount + 1 };
+  return {
+    events: [createEvent(hasFinishEvent ? 'finish' : 'announcement', span.endAt, run, schedule, span)],
+    missedCount,
+  };
+}
+
+/** Only the latest due announcement and final count are returned, so a delay never builds a backlog. */
+function getEventsOfCurrentPeriod(run: Run, schedule: Schedule, span: PeriodSpan, now: number): DueEvents {
+  const events: RunEvent[] = [];
+  const dueCount = countAnnouncements(span, now);
+  const unhandledCount = dueCount - countAnnouncements(span, run.nextAnnounceAt - 1);
+  const latestDueAt = getAnnouncementAt(span, dueCount - 1);
+  const isFixedContent = span.period.mode === 'message' || span.period.mode === 'record';
+  if (unhandledCount > 0 && (!isFixedContent || now - latestDueAt <= MAX_MESSAGE_DELAY_MS)) {
+    events.push(createEvent('announcement', latestDueAt, run, schedule, span));
+  }
+  const missedCount = unhandledCount - events.length;
+
+  const countAt = listFinalCountInstants(span).findLast((dueAt) => dueAt <= now);
+  if (countAt !== undefined && countAt >= run.nextAnnounceAt) {
+    events.push(createEvent('count', countAt, run, schedule, span));
+  }
+  return { events, missedCount };
+}
+
+export function isRunDue(run: Run, now: number): boolean {
+  return run.state === 'running' && run.nextAnnounceAt <= now;
+}
+
+/** Moves `initialRun` to `now`. Every instant derives from the period start, so delays do not accumulate. */
+export function advanceRun(initialRun: Run, schedule: Schedule, now: number): RunAdvance {
+  if (!isRunDue(initialRun, now)) return { run: initialRun, events: [], finishedAt: null };
+
+  const run = { ...initialRun };
+  const events: RunEvent[] = [];
+  const collectEvents = (due: DueEvents): void => {
+    events.push(...due.events);
+    run.missedCount += due.missedCount;
+  };
+
+  let span = getPeriodSpan(run, schedule);
+  while (span.endAt <= now) {
+    collectEvents(getEventsOfEndedPeriod(run, schedule, span, now));
+    const nextPosition = getNextPosition(run, schedule);
+    if (!nextPosition) return { run, events, finishedAt: span.endAt };
+    run.roundIndex = nextPosition.roundIndex;
+    run.periodIndex = nextPosition.periodIndex;
+    run.periodStartedAt = span.endAt;
+    run.extensionSec = 0;
+    span = getPeriodSpan(run, schedule);
+  }
+  collectEvents(getEventsOfCurrentPeriod(run, schedule, span, now));
+  run.nextAnnounceAt = getNextEventAt(span, now);
+  return { run, events, finishedAt: null };
+}
