@@ -76,6 +76,13 @@ module.exports = defineConfig([
     },
   },
   {
+    // A synchronous, lazy load needs require.
+    files: ['src/i18n/localeData.ts'],
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^date-fns/locale/', '\\.json$'] }],
+    },
+  },
+  {
     files: ['src/services/**/*.ts', 'src/platform/android/**/*.ts'],
     ignores: TEST_FILES,
     rules: {

@@ -1,0 +1,149 @@
+import { FAILURE_BEEP, findBuiltInSound } from '@/models/builtInSounds';
+import type { AudioStream } from '@/models/settings';
+
+import type { DeviceServices } from '../device';
+import type { Stores } from '../storage/stores';
+import { waitForResult } from '../waitForResult';
+import type { VoiceCatalog } from './voices';
+
+/** The time that an engine or a player gets to begin. */
+const START_TIMEOUT_MS = 5000;
+/** UTF-8 length tracks spoken length across scripts: a CJK character is three bytes and a whole syllable. */
+const SPEECH_TIMEOUT_PER_BYTE_MS = 150;
+
+export interface PlaybackDependencies {
+  device: DeviceServices;
+  stores: Stores;
+  voices: VoiceCatalog;
+}
+
+interface SoundSource {
+  durationMs: number;
+  getUri(): Promise<string>;
+}
+
+/** The audio of one queue item. Every method settles, and plays nothing once `signal` is aborted. */
+export class Playback {
+  /** When the first sound or word became audible. */
+  startedAt: number | null = null;
+  hasSpeechFailed = false;
+  stream: AudioStream;
+
+  constructor(
+    private readonly dependencies: PlaybackDependencies,
+    readonly signal: AbortSignal,
+  ) {
+    this.stream = dependencies.stores.settings.getValue().stream;
+  }
+
+  /** Speaks the text, or beeps if it cannot be spoken. `getText` is called when the engine is ready. */
+  async speak(getText: () => string | null): Promise<void> {
+    const { device, stores, voices } = this.dependencies;
+    const voice = await Promise.race([voices.resolveVoice(), this.waitForAbort()]);
+    const text = this.signal.aborted ? null : getText();
+    if (text === null) return;
+    if (!voice) return this.signalFailure();
+
+    const { language, engineId, rate } = stores.settings.getValue();
+    const timeoutMs =
+      START_TIMEOUT_MS +
+      Math.round((new TextEncoder().encode(text).length * SPEECH_TIMEOUT_PER_BYTE_MS) / rate);
+    const { status } = await waitForResult(
+      () =>
+        device.speaker.speak(text, {
+          language,
+          engineId,
+          rate,
+          stream: this.stream,
+          voiceId: voice.id,
+          onStart: () => this.recordStart(),
+        }),
+      { clock: device.clock, timeoutMs, signal: this.signal },
+    );
+    if (status === 'completed') return voices.reportSuccess();
+    device.speaker.stop();
+    if (status === 'aborted') return;
+    voices.reportFailure();
+    await this.signalFailure();
+  }
+
+  /** Plays the sound, cut at `limitMs`. Resolves to false if it is missing or was never audible. */
+  playSound(soundId: string | null, limitMs = Infinity): Promise<boolean> {
+    const source = this.findSource(soundId);
+    if (!source) return Promise.resolve(false);
+    return this.playSource('play', source, Math.min(limitMs, source.durationMs + START_TIMEOUT_MS));
+  }
+
+  /** As `playSound`, for a file that is not in the library. */
+  playFile(uri: string, durationMs: number): Promise<boolean> {
+    return this.playSource('play', { durationMs, getUri: async () => uri }, durationMs + START_TIMEOUT_MS);
+  }
+
+  /** Repeats the sound until `endAt`. Resolves to false if it is missing or was never audible. */
+  loopSound(soundId: string | null, endAt: number): Promise<boolean> {
+    const source = this.findSource(soundId);
+    if (!source) return Promise.resolve(false);
+    return this.playSource('loop', source, endAt - this.dependencies.device.clock.getNow());
+  }
+
+  waitForAbort(): Promise<undefined> {
+    return new Promise((resolve) => {
+      if (this.signal.aborted) resolve(undefined);
+      else this.signal.addEventListener('abort', () => resolve(undefined));
+    });
+  }
+
+  private async playSource(method: 'play' | 'loop', source: SoundSource, limitMs: number): Promise<boolean> {
+    if (this.signal.aborted || limitMs <= 0) return true;
+    const { player, clock } = this.dependencies.device;
+    const { signal, stream } = this;
+    let isAudible = false;
+    let isCancelled = false;
+    const onStart = (): void => {
+      isAudible = true;
+      this.recordStart();
+    };
+    const playing = source
+      .getUri()
+      .then((uri) => (isCancelled ? undefined : player[method](uri, { stream, onStart })));
+
+    // The first wait detects a player that never begins, long before a long sound would have ended.
+    let { status } = await waitForResult(() => playing, {
+      clock,
+      signal,
+      timeoutMs: Math.min(limitMs, START_TIMEOUT_MS),
+    });
+    if (status === 'timedOut' && isAudible && limitMs > START_TIMEOUT_MS) {
+      ({ status } = await waitForResult(() => playing, {
+        clock,
+        signal,
+        timeoutMs: limitMs - START_TIMEOUT_MS,
+      }));
+    }
+    isCancelled = true;
+    if (status !== 'completed') player.stop();
+    return status === 'timedOut' ? isAudible : status !== 'failed';
+  }
+
+  private findSource(soundId: string | null): SoundSource | undefined {
+    const { device, stores } = this.dependencies;
+    const asset = soundId === FAILURE_BEEP.id ? FAILURE_BEEP : findBuiltInSound(soundId ?? '');
+    if (asset) return { durationMs: asset.durationMs, getUri: () => device.files.getSoundAssetUri(asset.id) };
+    const sound = stores.sounds.getValue().find(({ id }) => id === soundId);
+    return (
+      sound && {
+        durationMs: sound.durationMs,
+        getUri: async () => device.files.getDocumentUri(sound.filePath),
+      }
+    );
+  }
+
+  private async signalFailure(): Promise<void> {
+    this.hasSpeechFailed = true;
+    await this.playSound(FAILURE_BEEP.id);
+  }
+
+  private recordStart(): void {
+    this.startedAt ??= this.dependencies.device.clock.getNow();
+  }
+}

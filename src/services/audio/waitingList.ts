@@ -1,0 +1,65 @@
+import { isPeriodic, type QueueItem } from './queueItem';
+
+export interface WaitingEntry {
+  item: QueueItem;
+  /** The sort key. It is older than the item's own when the item replaced another. */
+  dueAt: number;
+  arrivalIndex: number;
+}
+
+function compareEntries(left: WaitingEntry, right: WaitingEntry): number {
+  const preferKind = (kind: QueueItem['kind']): number =>
+    Number(right.item.kind === kind) - Number(left.item.kind === kind);
+  return (
+    preferKind('alarm') ||
+    left.dueAt - right.dueAt ||
+    preferKind('finish') ||
+    left.arrivalIndex - right.arrivalIndex
+  );
+}
+
+/** The items that wait to be played, in order: an alarm, then `dueAt`, finish events, and arrival. */
+export class WaitingList {
+  private entries: WaitingEntry[] = [];
+  private arrivalCount = 0;
+
+  getFirstItem(): QueueItem | undefined {
+    return this.entries[0]?.item;
+  }
+
+  takeFirstEntry(): WaitingEntry | undefined {
+    return this.entries.shift();
+  }
+
+  /**
+   * A periodic announcement replaces the run's waiting one and inherits its sort key, so an overload
+   * neither starves a run nor builds a backlog. Returns the replaced item.
+   */
+  addItem(item: QueueItem): QueueItem | undefined {
+    const runEntries = isPeriodic(item)
+      ? this.entries.filter((entry) => entry.item.runId === item.runId)
+      : [];
+    const replaced = runEntries.find((entry) => isPeriodic(entry.item));
+    if (replaced) this.entries.splice(this.entries.indexOf(replaced), 1);
+
+    // The next period must not be announced before the finish event of the previous one.
+    const canInherit =
+      replaced &&
+      !runEntries.slice(runEntries.indexOf(replaced)).some((entry) => entry.item.kind === 'finish');
+    this.insertEntry(
+      canInherit ? { ...replaced, item } : { item, dueAt: item.dueAt, arrivalIndex: this.arrivalCount++ },
+    );
+    return replaced?.item;
+  }
+
+  insertEntry(entry: WaitingEntry): void {
+    const index = this.entries.findLastIndex((other) => compareEntries(other, entry) <= 0) + 1;
+    this.entries.splice(index, 0, entry);
+  }
+
+  removeItems(predicate: (item: QueueItem) => boolean): QueueItem[] {
+    const removedItems = this.entries.map((entry) => entry.item).filter(predicate);
+    this.entries = this.entries.filter((entry) => !predicate(entry.item));
+    return removedItems;
+  }
+}

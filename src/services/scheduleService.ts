@@ -1,0 +1,128 @@
+import { MAX_DURATION_SEC, MAX_QUICK_TIMER_COUNT, MAX_SCHEDULE_COUNT } from '@/models/limits';
+import { clearUnusedSoundIds, createDefaultPeriod } from '@/models/period';
+import {
+  createDefaultSchedule,
+  hasTimetableChanged,
+  isQuickTimer,
+  type Schedule,
+  scheduleSchema,
+} from '@/models/schedule';
+import { getPhraseBook } from '@/phrases';
+import { listActiveRuns } from '@/scheduling/activeRuns';
+import { toLocalTime } from '@/scheduling/localTime';
+import { planQuickTimer, type QuickTimerRequest } from '@/scheduling/quickTimers';
+import { hasExpired } from '@/scheduling/recurrence';
+
+import type { DeviceServices } from './device';
+import { LocalizedError } from './localizedError';
+import type { Scheduler } from './scheduler/scheduler';
+import type { Stores } from './storage/stores';
+
+/** Changes to schedules. A refusal or a failed write is a `LocalizedError`, and changes nothing. */
+export class ScheduleService {
+  constructor(
+    private readonly device: DeviceServices,
+    private readonly stores: Stores,
+    private readonly scheduler: Scheduler,
+  ) {}
+
+  /** Throws if no further schedule can be saved. */
+  assertBelowLimit(): void {
+    const savedCount = this.stores.schedules.getValue().filter((schedule) => !isQuickTimer(schedule)).length;
+    if (savedCount >= MAX_SCHEDULE_COUNT)
+      throw new LocalizedError('errors.scheduleLimit', { limit: MAX_SCHEDULE_COUNT });
+  }
+
+  saveSchedule(draft: Schedule): Promise<void> {
+    const edited = scheduleSchema.parse({ ...draft, periods: draft.periods.map(clearUnusedSoundIds) });
+    return this.writeSchedule(edited.id, (saved, now) => {
+      if (saved)
+        return {
+          ...edited,
+          createdAt: saved.createdAt,
+          timetableVersion: saved.timetableVersion + Number(hasTimetableChanged(saved, edited)),
+        };
+      this.assertBelowLimit();
+      return { ...edited, createdAt: now };
+    });
+  }
+
+  /** Switches a planned schedule on or off. Either also withdraws "Skip next". */
+  setActive(scheduleId: string, active: boolean): Promise<void> {
+    return this.writeSchedule(scheduleId, (saved) => saved && { ...saved, active, skippedDate: null });
+  }
+
+  /** Skips the start at `startAt`. Null withdraws the skip. */
+  setSkippedStart(scheduleId: string, startAt: number | null): Promise<void> {
+    const skippedDate = startAt === null ? null : toLocalTime(startAt, this.device.clock).date;
+    return this.writeSchedule(scheduleId, (saved) => saved && { ...saved, skippedDate });
+  }
+
+  async deleteSchedule(scheduleId: string): Promise<void> {
+    const schedule = this.stores.schedules.findSchedule(scheduleId);
+    if (!schedule) return;
+    this.scheduler.reconcileRuns((transaction) => transaction.stopRun(schedule));
+    await this.stores.schedules.remove([scheduleId]);
+    this.scheduler.reconcileRuns();
+  }
+
+  /** Starts a temporary manual schedule and returns it. It runs even if it cannot be stored. */
+  startQuickTimer(request: QuickTimerRequest): Schedule {
+    const now = this.device.clock.getNow();
+    const { startedAt, period } = planQuickTimer(request, now, this.device.clock);
+    // A day with a daylight saving change has 25 hours.
+    if (period.durationSec > MAX_DURATION_SEC || now - startedAt >= MAX_DURATION_SEC * 1000) {
+      throw new LocalizedError('validation.durationOutOfRange');
+    }
+    const schedule = scheduleSchema.parse({
+      ...createDefaultSchedule(this.device.createId(), 'manual', [
+        { ...createDefaultPeriod(this.device.createId()), ...period },
+      ]),
+      name: this.getUnusedTimerName(),
+      quickTimerType: request.type,
+      createdAt: now,
+      updatedAt: now,
+    });
+    this.scheduler.reconcileRuns((transaction) => {
+      // The write of the run reports a storage failure in its banner.
+      this.stores.schedules.publish(schedule).catch(() => undefined);
+      transaction.startManualRun(schedule, startedAt === now ? transaction.now : startedAt);
+    });
+    return schedule;
+  }
+
+  private async writeSchedule(
+    scheduleId: string,
+    getSchedule: (saved: Schedule | undefined, now: number) => Schedule | undefined,
+  ): Promise<void> {
+    // Whatever is due belongs to the schedule as it was.
+    this.scheduler.reconcileRuns();
+    await this.stores.schedules.save(() => {
+      const now = this.device.clock.getNow();
+      const schedule = getSchedule(this.stores.schedules.findSchedule(scheduleId), now);
+      if (!schedule) return [];
+      if (schedule.active && hasExpired(schedule, now, this.device.clock))
+        throw new LocalizedError('errors.onceDatePassed');
+      return [{ ...schedule, updatedAt: now }];
+    });
+    this.scheduler.reconcileRuns();
+  }
+
+  private getUnusedTimerName(): string {
+    const { runs, schedules, alarms, settings } = this.stores;
+    const activeSchedules = listActiveRuns(runs.getValue().runs, schedules.getValue()).map(
+      ({ schedule }) => schedule,
+    );
+    if (activeSchedules.filter(isQuickTimer).length >= MAX_QUICK_TIMER_COUNT) {
+      throw new LocalizedError('errors.quickTimerLimit', { limit: MAX_QUICK_TIMER_COUNT });
+    }
+    const usedNames = [
+      ...activeSchedules.map(({ name }) => name),
+      ...alarms.getValue().map(({ scheduleName }) => scheduleName),
+    ];
+    const phrases = getPhraseBook(settings.getValue().language);
+    let timerNumber = 1;
+    while (usedNames.includes(phrases.formatTimerName(timerNumber))) timerNumber += 1;
+    return phrases.formatTimerName(timerNumber);
+  }
+}

@@ -1,0 +1,89 @@
+import type { Alarm } from '@/models/alarm';
+import { DEFAULT_ALARM_SOUND_ID } from '@/models/builtInSounds';
+import type { RunEvent } from '@/scheduling/advanceRun';
+import { advanceAlarms, createAlarm, findRingingAlarm, shiftAlarm, snoozeAlarm } from '@/scheduling/alarms';
+
+import type { AudioDependencies } from '../audio/audioDependencies';
+import type { Playback } from '../audio/playback';
+import { yieldsToDueEvents } from '../audio/queueItem';
+import { getFinishText } from '../audio/spokenText';
+
+/** Keeps the stored alarms, the looping sound and the vibration in step. The scheduler drives it. */
+export class AlarmController {
+  private audibleAlarm: Alarm | undefined;
+
+  constructor(private readonly dependencies: AudioDependencies) {}
+
+  /** Adds an alarm for each of `finishEvents`, advances all alarms to `now`, and returns the missed ones. */
+  reconcileAlarms(finishEvents: readonly RunEvent[], runningCount: number, now: number): Alarm[] {
+    const { stores, device } = this.dependencies;
+    const storedAlarms = stores.alarms.getValue();
+    const speaksPhrase = runningCount + storedAlarms.length > 1;
+    const newAlarms = finishEvents.map((event) => createAlarm(device.createId(), event, speaksPhrase));
+    const { alarms, missedAlarms } = advanceAlarms([...storedAlarms, ...newAlarms], now);
+    if (
+      alarms.length !== storedAlarms.length ||
+      alarms.some((alarm, index) => alarm !== storedAlarms[index])
+    ) {
+      stores.alarms.publish(alarms);
+    }
+    this.setAudibleAlarm(findRingingAlarm(alarms));
+    return missedAlarms;
+  }
+
+  removeAlarms(predicate: (alarm: Alarm) => boolean): void {
+    const { alarms } = this.dependencies.stores;
+    alarms.publish(alarms.getValue().filter((alarm) => !predicate(alarm)));
+  }
+
+  snooze(alarmId: string, now: number): void {
+    const { alarms } = this.dependencies.stores;
+    alarms.publish(
+      alarms
+        .getValue()
+        .map((alarm) =>
+          alarm.id === alarmId && alarm.state === 'ringing' ? snoozeAlarm(alarm, now) : alarm,
+        ),
+    );
+  }
+
+  /** Keeps the remaining ringing and snooze times after the wall clock was set by `shiftMs`. */
+  applyClockShift(shiftMs: number): void {
+    const { alarms } = this.dependencies.stores;
+    if (shiftMs !== 0) alarms.publish(alarms.getValue().map((alarm) => shiftAlarm(alarm, shiftMs)));
+  }
+
+  private setAudibleAlarm(alarm: Alarm | undefined): void {
+    if (alarm === this.audibleAlarm) return;
+    const { queue, device } = this.dependencies;
+    this.audibleAlarm = alarm;
+    queue.remove((item) => item.kind === 'alarm');
+    if (!alarm) return device.vibrator.stop();
+
+    device.vibrator.vibrate('alarm');
+    queue.remove((item) => yieldsToDueEvents(item) || (item.kind === 'value' && item.dueAt < alarm.dueAt));
+    queue.enqueue({ kind: 'alarm', dueAt: alarm.dueAt, play: (playback) => this.ring(alarm, playback) });
+  }
+
+  /** Settles only when the item is removed, so that nothing else plays while the alarm is ringing. */
+  private async ring(alarm: Alarm, playback: Playback): Promise<void> {
+    const { device, stores, transcript } = this.dependencies;
+    if (!device.audioSession.isCallActive()) {
+      if (device.audioSession.getVolume(playback.stream) === 0) playback.stream = 'alarm';
+      if (alarm.speaksPhrase || this.hasOtherActivity(alarm)) {
+        await playback.speak(() => transcript.record(getFinishText(alarm, stores.settings.getValue(), true)));
+      }
+      const endAt = alarm.timeoutAt ?? 0;
+      if (!(await playback.loopSound(alarm.soundId, endAt)))
+        await playback.loopSound(DEFAULT_ALARM_SOUND_ID, endAt);
+    }
+    await playback.waitForAbort();
+  }
+
+  private hasOtherActivity(alarm: Alarm): boolean {
+    const { alarms, runs } = this.dependencies.stores;
+    return (
+      alarms.getValue().length > 1 || runs.getValue().runs.some((run) => run.scheduleId !== alarm.scheduleId)
+    );
+  }
+}

@@ -1,0 +1,148 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { RunEvent } from '@/scheduling/advanceRun';
+import { getAlarmDeadline } from '@/scheduling/alarms';
+import { applyClockChange, getClockShiftMs } from '@/scheduling/clockChange';
+import { addHistoryEntries, createMissedAlarmEntry } from '@/scheduling/historyEntries';
+import { type NextStartCache, RunTransaction } from '@/scheduling/runTransaction';
+
+import type { AudioDependencies } from '../audio/audioDependencies';
+import { RunAnnouncer } from '../audio/runAnnouncer';
+import type { NotificationUpdater } from '../notifications/notificationUpdater';
+import { AlarmController } from './alarmController';
+import { retireEndedSchedules } from './retireEndedSchedules';
+import { TimingTestController } from './timingTest';
+
+function isAlarmEvent({ type, span }: RunEvent): boolean {
+  return type === 'finish' && span.period.finishEvent === 'alarm';
+}
+
+/** Lives outside React, because on Android it runs with no screen mounted. It never polls. */
+export class Scheduler {
+  /** The next start of each active planned schedule, by schedule ID. */
+  readonly nextStarts = createStore<ReadonlyMap<string, number>>(() => new Map());
+  readonly alarms: AlarmController;
+  readonly timingTest: TimingTestController;
+  private readonly announcer: RunAnnouncer;
+  private nextStartCache: NextStartCache = new WeakMap();
+
+  constructor(
+    private readonly dependencies: AudioDependencies,
+    private readonly notifications: NotificationUpdater,
+  ) {
+    this.alarms = new AlarmController(dependencies);
+    this.timingTest = new TimingTestController(dependencies);
+    this.announcer = new RunAnnouncer(dependencies);
+  }
+
+  /**
+   * The one entry point: derives what is due from stored timestamps, applies `command`, enqueues audio,
+   * stores the changes, updates the notification and arms the next wake-up. It is idempotent, and it is
+   * synchronous, so calls cannot interleave and a slow write cannot delay speech.
+   */
+  reconcileRuns(command?: (transaction: RunTransaction) => void): void {
+    const { device, stores } = this.dependencies;
+    const releaseWakeLock = device.wakeLock.acquire();
+    try {
+      const now = device.clock.getNow();
+      this.adjustForClockChange(now);
+      const transaction = this.advanceSchedules(now);
+      command?.(transaction);
+      this.commit(transaction);
+      this.timingTest.reconcileTest(now);
+      this.publishNextStarts();
+      retireEndedSchedules(stores, transaction.runs, this.nextStarts.getState());
+      this.notifications.update(this.nextStarts.getState());
+      device.wakeUpTimer.arm(this.getNextWakeUpAt(now));
+    } finally {
+      releaseWakeLock();
+    }
+  }
+
+  /** Reconciles without cached local times, as needed after the clock or the time zone may have changed. */
+  refresh(): void {
+    this.nextStartCache = new WeakMap();
+    this.notifications.invalidate();
+    this.reconcileRuns();
+  }
+
+  private adjustForClockChange(now: number): void {
+    const { device, stores, queue } = this.dependencies;
+    const state = stores.runs.getValue();
+    const bootReference = device.clock.getBootReference();
+    const shiftMs = getClockShiftMs(state.bootReference, bootReference);
+    const adjustedState = applyClockChange(state, stores.schedules.getValue(), shiftMs, now);
+    if (adjustedState !== state || bootReference?.bootCount !== state.bootReference?.bootCount) {
+      stores.runs.publish({ ...adjustedState, bootReference });
+    }
+    if (adjustedState === state) return;
+    this.nextStartCache = new WeakMap();
+    this.alarms.applyClockShift(shiftMs);
+    queue.remove((item) => item.kind === 'value');
+  }
+
+  private advanceSchedules(now: number): RunTransaction {
+    const { device, stores } = this.dependencies;
+    const schedules = stores.schedules.getValue();
+    const transaction = new RunTransaction(stores.runs.getValue(), {
+      now,
+      zone: device.clock,
+      nextStarts: this.nextStartCache,
+      createId: () => device.createId(),
+    });
+    if (stores.database.isFullyRead()) transaction.removeOrphans(schedules);
+    for (const schedule of schedules) transaction.reconcileSchedule(schedule);
+    return transaction;
+  }
+
+  private commit(transaction: RunTransaction): void {
+    const { stores, queue } = this.dependencies;
+    const { now, events, silencedRunIds } = transaction;
+    const runs = [...transaction.runs.values()];
+    if (transaction.hasChanged) {
+      stores.runs.publish({
+        ...stores.runs.getValue(),
+        runs,
+        occurrences: [...transaction.occurrences.values()],
+        changedAt: now,
+      });
+    }
+    for (const runId of silencedRunIds) queue.remove((item) => item.runId === runId);
+
+    const runningCount = new Set([
+      ...runs.filter((run) => run.state === 'running').map((run) => run.scheduleId),
+      ...events.map((event) => event.schedule.id),
+    ]).size;
+    const missedAlarms = this.alarms.reconcileAlarms(events.filter(isAlarmEvent), runningCount, now);
+    this.announcer.announce(
+      events.filter((event) => !isAlarmEvent(event)),
+      runningCount,
+    );
+
+    for (const alarm of missedAlarms) this.notifications.showMissedAlarm(alarm);
+    const entries = [...transaction.historyEntries, ...missedAlarms.map(createMissedAlarmEntry)];
+    if (entries.length > 0) stores.history.publish(addHistoryEntries(stores.history.getValue(), entries));
+  }
+
+  private publishNextStarts(): void {
+    const nextStarts = new Map<string, number>();
+    for (const schedule of this.dependencies.stores.schedules.getValue()) {
+      const startAt = this.nextStartCache.get(schedule);
+      if (typeof startAt === 'number') nextStarts.set(schedule.id, startAt);
+    }
+    if (!shallow(nextStarts, this.nextStarts.getState())) this.nextStarts.setState(nextStarts, true);
+  }
+
+  private getNextWakeUpAt(now: number): number | null {
+    const { runs, alarms } = this.dependencies.stores;
+    const deadlines = [
+      ...runs.getValue().runs.map((run) => (run.state === 'running' ? run.nextAnnounceAt : null)),
+      ...this.nextStarts.getState().values(),
+      ...alarms.getValue().map(getAlarmDeadline),
+      this.timingTest.getDeadline(),
+      // Only a run whose schedule could not be read still has a deadline in the past.
+    ].filter((deadline): deadline is number => deadline !== null && deadline > now);
+    return deadlines.length > 0 ? Math.min(...deadlines) : null;
+  }
+}

@@ -1,0 +1,34 @@
+import type { Clock } from './device';
+
+export type WaitResult<Value> =
+  { status: 'completed'; value: Value } | { status: 'failed' | 'timedOut' | 'aborted' };
+
+interface WaitOptions {
+  clock: Clock;
+  timeoutMs: number;
+  signal?: AbortSignal;
+}
+
+/** Runs a device operation that can throw, reject or never settle. A late result is ignored. */
+export function waitForResult<Value>(
+  operation: () => Promise<Value>,
+  { clock, timeoutMs, signal }: WaitOptions,
+): Promise<WaitResult<Value>> {
+  if (signal?.aborted) return Promise.resolve({ status: 'aborted' });
+
+  return new Promise((resolve) => {
+    const settle = (result: WaitResult<Value>): void => {
+      cancelTimeout();
+      signal?.removeEventListener('abort', handleAbort);
+      resolve(result);
+    };
+    const handleAbort = (): void => settle({ status: 'aborted' });
+    const cancelTimeout = clock.startTimeout(() => settle({ status: 'timedOut' }), timeoutMs);
+    signal?.addEventListener('abort', handleAbort);
+
+    new Promise<Value>((resolveOperation) => resolveOperation(operation())).then(
+      (value) => settle({ status: 'completed', value }),
+      () => settle({ status: 'failed' }),
+    );
+  });
+}
