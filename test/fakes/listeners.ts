@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/services/device';
+
+export class Listeners<Arguments extends unknown[] = []> {
+  private readonly listeners = new Set<(...values: Arguments) => void>();
+
+  add(listener: (...values: Arguments) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(...values: Arguments): void {
+    for (const listener of [...this.listeners]) listener(...values);
+  }
+}
