@@ -29,6 +29,8 @@ export class ForegroundService {
   }
 
   setStatus(status: StatusNotification | null): void {
+    // An imminent event that belonged to the ended status must not be shown as an imminent start.
+    if (this.status !== null && status === null) this.isEventImminent = false;
     this.status = status;
     this.applyState();
   }
