@@ -13,7 +13,10 @@ const SOUND_MODULES: Record<SoundAssetId, number> = {
 
 /** In a release build, `downloadAsync` reads the app's own package and uses no network. */
 export async function getSoundAssetUri(assetId: SoundAssetId): Promise<string> {
-  const { localUri } = await Asset.fromModule(SOUND_MODULES[assetId]).downloadAsync();
+  // Android extracts an asset into the cache directory, which can be cleared while the process runs.
+  // The instance from `fromModule` would keep the stale path; a new one extracts the file again.
+  const { name, type, hash, uri } = Asset.fromModule(SOUND_MODULES[assetId]);
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
   if (localUri === null) throw new Error(`Sound asset ${assetId} has no localUri`);
   return localUri;
 }
