@@ -2,6 +2,7 @@ import { AnnouncementQueue } from './audio/announcementQueue';
 import { AudioRequests } from './audio/audioRequests';
 import { Transcript } from './audio/transcript';
 import { VoiceCatalog } from './audio/voices';
+import { BackupService } from './backup/backupService';
 import type { DeviceServices } from './device';
 import { Localization } from './localization';
 import { NotificationUpdater } from './notifications/notificationUpdater';
@@ -9,6 +10,8 @@ import { ReliabilityMonitor } from './reliability';
 import { RunControls } from './scheduler/runControls';
 import { Scheduler } from './scheduler/scheduler';
 import { ScheduleService } from './scheduleService';
+import { SoundDirectory } from './sounds/soundDirectory';
+import { SoundLibrary } from './sounds/soundLibrary';
 import { Stores } from './storage/stores';
 
 export interface AppServices {
@@ -22,6 +25,8 @@ export interface AppServices {
   scheduler: Scheduler;
   controls: RunControls;
   schedules: ScheduleService;
+  sounds: SoundLibrary;
+  backup: BackupService;
   reliability: ReliabilityMonitor;
   /** Resolves once storage is loaded and the scheduler is running. Never rejects. */
   ready: Promise<void>;
@@ -82,6 +87,17 @@ async function startServices(services: Services): Promise<void> {
   }
 }
 
+/** Runs `task` once, as soon as the app is in the foreground with nothing to play. */
+function runWhenIdle({ device, queue }: Services, task: () => void): void {
+  const runIfIdle = (): void => {
+    if (!device.lifecycle.isForeground() || queue.isBusy.getState()) return;
+    for (const unsubscribe of subscriptions) unsubscribe();
+    task();
+  };
+  const subscriptions = [device.lifecycle.subscribe(runIfIdle), queue.isBusy.subscribe(runIfIdle)];
+  runIfIdle();
+}
+
 /** Creates the services and starts them. No screen needs to be mounted. */
 export function createAppServices(device: DeviceServices): AppServices {
   const stores = new Stores(device);
@@ -90,6 +106,7 @@ export function createAppServices(device: DeviceServices): AppServices {
   const queue = new AnnouncementQueue({ device, stores, voices });
   const audioDependencies = { device, stores, queue, transcript: new Transcript(stores) };
   const scheduler = new Scheduler(audioDependencies, new NotificationUpdater(device, stores, localization));
+  const soundDirectory = new SoundDirectory(device, stores);
   const services: Services = {
     ...audioDependencies,
     localization,
@@ -98,7 +115,13 @@ export function createAppServices(device: DeviceServices): AppServices {
     scheduler,
     controls: new RunControls(audioDependencies, scheduler),
     schedules: new ScheduleService(device, stores, scheduler),
+    sounds: new SoundLibrary({ device, stores, queue, localization, soundDirectory }),
+    backup: new BackupService({ device, stores, scheduler, soundDirectory }),
     reliability: new ReliabilityMonitor(device, stores, voices),
   };
-  return { ...services, ready: startServices(services) };
+  // A failed cleanup is repeated at the next launch.
+  const cleanUpFiles = (): void =>
+    void Promise.allSettled([soundDirectory.deleteOrphanedFiles(), services.backup.deleteOldExports()]);
+  const ready = startServices(services).then(() => runWhenIdle(services, cleanUpFiles));
+  return { ...services, ready };
 }
