@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { countSchema, epochMsSchema, idSchema } from './fields';
 
 /** An alarm outlives its run and its schedule, so it holds a copy of what it needs from them. */
-export const alarmSchema = z.object({
+const alarmFieldsSchema = z.object({
   id: idSchema,
   scheduleId: idSchema,
   scheduleName: z.string(),
@@ -19,5 +19,9 @@ export const alarmSchema = z.object({
   /** Whether other runs or alarms were active, so that the finish phrase precedes the sound. */
   speaksPhrase: z.boolean(),
 });
+
+export const alarmSchema = alarmFieldsSchema.check(
+  z.refine(({ state, timeoutAt }) => (state === 'ringing') === (timeoutAt !== null), { path: ['timeoutAt'] }),
+);
 
 export type Alarm = z.infer<typeof alarmSchema>;

@@ -26,10 +26,10 @@ interface LanguageTag {
   region: string | null;
 }
 
-/** Parses a BCP 47 tag ("zh-Hans-CN") or a Java locale string ("pt_BR"). */
+/** Parses a BCP 47 tag ("zh-Hans-CN", "es-419") or a Java locale string ("pt_BR"). */
 export function parseLanguageTag(languageTag: string): LanguageTag {
   const [language = '', ...subtags] = languageTag.split(/[-_]/);
-  const region = subtags.find((subtag) => /^[a-z]{2}$/i.test(subtag));
+  const region = subtags.find((subtag) => /^([a-z]{2}|\d{3})$/i.test(subtag));
   return { language: language.toLowerCase(), region: region?.toUpperCase() ?? null };
 }
 

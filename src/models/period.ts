@@ -27,7 +27,7 @@ const periodFieldsSchema = z.object({
   label: createTextSchema(MAX_NAME_LENGTH, 'labelTooLong'),
   durationSec: createRangeSchema(MIN_DURATION_SEC, MAX_DURATION_SEC, 'durationOutOfRange'),
   mode: z.enum(SPOKEN_MODES),
-  frequencySec: z.int(),
+  frequencySec: z.int('wholeNumberRequired'),
   message: messageSchema,
   recordId: soundReferenceSchema,
   preSoundId: soundReferenceSchema,

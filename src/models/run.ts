@@ -13,7 +13,7 @@ import { deliveryCountsSchema } from './history';
  *                           paused
  *   running, paused ── stop, deactivate, delete ──▶ cancelled
  */
-export const runSchema = z.extend(deliveryCountsSchema, {
+const runFieldsSchema = z.extend(deliveryCountsSchema, {
   id: idSchema,
   scheduleId: idSchema,
   timetableVersion: countSchema,
@@ -30,6 +30,10 @@ export const runSchema = z.extend(deliveryCountsSchema, {
   /** Every event of the run with an earlier `dueAt` has been handled. */
   nextAnnounceAt: epochMsSchema,
 });
+
+export const runSchema = runFieldsSchema.check(
+  z.refine(({ state, pausedAt }) => (state === 'paused') === (pausedAt !== null), { path: ['pausedAt'] }),
+);
 
 export type Run = z.infer<typeof runSchema>;
 

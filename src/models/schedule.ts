@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { countSchema, createRangeSchema, epochMsSchema, idSchema, nameSchema } from './fields';
+import { countSchema, epochMsSchema, idSchema, nameSchema } from './fields';
 import { MAX_PERIOD_COUNT, MAX_ROUND_COUNT } from './limits';
 import { type Period, periodSchema } from './period';
 
@@ -103,8 +103,12 @@ const TIMETABLE_FIELDS = [
   ...Object.keys(periodSchema.shape).filter((field) => field !== 'id'),
 ];
 
+function serializeTimetable(schedule: Schedule): string {
+  // A replacer array selects the fields and fixes their order at every depth.
+  return JSON.stringify({ ...schedule, weekdays: [...schedule.weekdays].sort() }, TIMETABLE_FIELDS);
+}
+
 /** Returns whether the periods or times differ, in which case saving `edited` restarts a current run. */
 export function hasTimetableChanged(saved: Schedule, edited: Schedule): boolean {
-  // A replacer array selects the fields and fixes their order at every depth.
-  return JSON.stringify(saved, TIMETABLE_FIELDS) !== JSON.stringify(edited, TIMETABLE_FIELDS);
+  return serializeTimetable(saved) !== serializeTimetable(edited);
 }

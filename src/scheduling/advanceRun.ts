@@ -35,11 +35,18 @@ export interface RunAdvance {
   events: RunEvent[];
   /** The scheduled end of the last period, once it has passed. */
   finishedAt: number | null;
+  /** The latest alarm that was found too late to ring. */
+  missedAlarmEvent?: RunEvent;
 }
 
 interface DueEvents {
   events: RunEvent[];
   missedCount: number;
+  missedAlarmEvent?: RunEvent;
+}
+
+export function isAlarmEvent({ type, span }: RunEvent): boolean {
+  return type === 'finish' && span.period.finishEvent === 'alarm';
 }
 
 function createEvent(
@@ -80,10 +87,12 @@ function getEventsOfEndedPeriod(run: Run, schedule: Schedule, span: PeriodSpan, 
   const missedCount = countAnnouncements(span, span.endAt) - countAnnouncements(span, run.nextAnnounceAt - 1);
   const hasFinishEvent = span.period.finishEvent !== 'none';
   if (!hasFinishEvent && !hasClosingAnnouncement(run, schedule, span)) return { events: [], missedCount };
-  if (now - span.endAt > MAX_FINISH_DELAY_MS) return { events: [], missedCount: missedCount + 1 };
+  const event = createEvent(hasFinishEvent ? 'finish' : 'announcement', span.endAt, run, schedule, span);
+  if (now - span.endAt <= MAX_FINISH_DELAY_MS) return { events: [event], missedCount };
   return {
-    events: [createEvent(hasFinishEvent ? 'finish' : 'announcement', span.endAt, run, schedule, span)],
-    missedCount,
+    events: [],
+    missedCount: missedCount + 1,
+    missedAlarmEvent: isAlarmEvent(event) ? event : undefined,
   };
 }
 
@@ -116,16 +125,18 @@ export function advanceRun(initialRun: Run, schedule: Schedule, now: number): Ru
 
   const run = { ...initialRun };
   const events: RunEvent[] = [];
+  let missedAlarmEvent: RunEvent | undefined;
   const collectEvents = (due: DueEvents): void => {
     events.push(...due.events);
     run.missedCount += due.missedCount;
+    missedAlarmEvent = due.missedAlarmEvent ?? missedAlarmEvent;
   };
 
   let span = getPeriodSpan(run, schedule);
   while (span.endAt <= now) {
     collectEvents(getEventsOfEndedPeriod(run, schedule, span, now));
     const nextPosition = getNextPosition(run, schedule);
-    if (!nextPosition) return { run, events, finishedAt: span.endAt };
+    if (!nextPosition) return { run, events, finishedAt: span.endAt, missedAlarmEvent };
     run.roundIndex = nextPosition.roundIndex;
     run.periodIndex = nextPosition.periodIndex;
     run.periodStartedAt = span.endAt;
@@ -134,5 +145,5 @@ export function advanceRun(initialRun: Run, schedule: Schedule, now: number): Ru
   }
   collectEvents(getEventsOfCurrentPeriod(run, schedule, span, now));
   run.nextAnnounceAt = getNextEventAt(span, now);
-  return { run, events, finishedAt: null };
+  return { run, events, finishedAt: null, missedAlarmEvent };
 }

@@ -2,7 +2,14 @@ import type { HistoryEntry } from '@/models/history';
 import type { Occurrence, Run, RunState } from '@/models/run';
 import type { Schedule } from '@/models/schedule';
 
-import { advanceRun, isRunDue, MAX_FINISH_DELAY_MS, type RunAdvance, type RunEvent } from './advanceRun';
+import {
+  advanceRun,
+  isAlarmEvent,
+  isRunDue,
+  MAX_FINISH_DELAY_MS,
+  type RunAdvance,
+  type RunEvent,
+} from './advanceRun';
 import { createRunEntry } from './historyEntries';
 import type { TimeZone } from './localTime';
 import { findDueStarts, getEffectiveNextStart } from './plannedStarts';
@@ -27,6 +34,7 @@ export class RunTransaction {
   readonly historyEntries: HistoryEntry[] = [];
   /** Runs whose previously enqueued audio must not be played. */
   readonly silencedRunIds: string[] = [];
+  readonly missedAlarmEvents: RunEvent[] = [];
   events: RunEvent[] = [];
   hasChanged = false;
   private readonly previousChangeAt: number;
@@ -84,7 +92,8 @@ export class RunTransaction {
     const run = this.runs.get(schedule.id);
     if (!run) return;
     this.silencedRunIds.push(run.id);
-    this.events = this.events.filter((event) => event.runId !== run.id);
+    // An alarm that is already due outlives its run.
+    this.events = this.events.filter((event) => event.runId !== run.id || isAlarmEvent(event));
   }
 
   /** Drops the runs and occurrences whose schedule is not among `schedules`. */
@@ -163,11 +172,16 @@ export class RunTransaction {
     const events = advance.events
       .filter((event) => event.type === 'announcement' && event.dueAt > spokenUntil)
       .map((event) => ({ ...event, isMeasured: event.dueAt === this.now }));
-    this.applyAdvance(schedule, { ...advance, run: { ...advance.run, missedCount: 0 }, events });
+    this.applyAdvance(schedule, {
+      run: { ...advance.run, missedCount: 0 },
+      events,
+      finishedAt: advance.finishedAt,
+    });
   }
 
-  private applyAdvance(schedule: Schedule, { run, events, finishedAt }: RunAdvance): void {
+  private applyAdvance(schedule: Schedule, { run, events, finishedAt, missedAlarmEvent }: RunAdvance): void {
     this.events.push(...events);
+    if (missedAlarmEvent) this.missedAlarmEvents.push(missedAlarmEvent);
     this.runs.set(schedule.id, run);
     this.hasChanged = true;
     if (finishedAt !== null) this.endRun(schedule, run, 'finished', finishedAt);

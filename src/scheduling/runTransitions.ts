@@ -57,9 +57,11 @@ export function canExtendPeriod(run: Run, schedule: Schedule): boolean {
 export function extendPeriod(run: Run, schedule: Schedule, now: number): Run {
   if (!canExtendPeriod(run, schedule)) return run;
   const extendedRun = { ...run, extensionSec: run.extensionSec + EXTENSION_SEC };
+  // After a skip during a pause, the announcement at `pausedAt` is still unhandled.
+  const handledUntil = Math.min(run.pausedAt ?? now, run.nextAnnounceAt - 1);
   return {
     ...extendedRun,
-    nextAnnounceAt: getNextEventAt(getPeriodSpan(extendedRun, schedule), run.pausedAt ?? now),
+    nextAnnounceAt: getNextEventAt(getPeriodSpan(extendedRun, schedule), handledUntil),
   };
 }
 

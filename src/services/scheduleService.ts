@@ -1,4 +1,9 @@
-import { MAX_DURATION_SEC, MAX_QUICK_TIMER_COUNT, MAX_SCHEDULE_COUNT } from '@/models/limits';
+import {
+  MAX_DURATION_SEC,
+  MAX_QUICK_TIMER_COUNT,
+  MAX_SCHEDULE_COUNT,
+  MIN_DURATION_SEC,
+} from '@/models/limits';
 import { clearUnusedSoundIds, createDefaultPeriod } from '@/models/period';
 import {
   createDefaultSchedule,
@@ -9,7 +14,7 @@ import {
 } from '@/models/schedule';
 import { getPhraseBook } from '@/phrases';
 import { listActiveRuns } from '@/scheduling/activeRuns';
-import { toLocalTime } from '@/scheduling/localTime';
+import { SECOND_MS, toLocalTime } from '@/scheduling/localTime';
 import { planQuickTimer, type QuickTimerRequest } from '@/scheduling/quickTimers';
 import { hasExpired } from '@/scheduling/recurrence';
 
@@ -33,17 +38,15 @@ export class ScheduleService {
       throw new LocalizedError('errors.scheduleLimit', { limit: MAX_SCHEDULE_COUNT });
   }
 
-  saveSchedule(draft: Schedule): Promise<void> {
+  async saveSchedule(draft: Schedule): Promise<void> {
     const edited = scheduleSchema.parse({ ...draft, periods: draft.periods.map(clearUnusedSoundIds) });
-    return this.writeSchedule(edited.id, (saved, now) => {
-      if (saved)
-        return {
-          ...edited,
-          createdAt: saved.createdAt,
-          timetableVersion: saved.timetableVersion + Number(hasTimetableChanged(saved, edited)),
-        };
-      this.assertBelowLimit();
-      return { ...edited, createdAt: now };
+    await this.writeSchedule(edited.id, (saved, now) => {
+      if (!saved) {
+        this.assertBelowLimit();
+        return { ...edited, createdAt: now };
+      }
+      const timetableVersion = saved.timetableVersion + (hasTimetableChanged(saved, edited) ? 1 : 0);
+      return { ...edited, createdAt: saved.createdAt, timetableVersion };
     });
   }
 
@@ -68,10 +71,13 @@ export class ScheduleService {
 
   /** Starts a temporary manual schedule and returns it. It runs even if it cannot be stored. */
   startQuickTimer(request: QuickTimerRequest): Schedule {
+    this.assertBelowQuickTimerLimit();
     const now = this.device.clock.getNow();
     const { startedAt, period } = planQuickTimer(request, now, this.device.clock);
     // A day with a daylight saving change has 25 hours.
-    if (period.durationSec > MAX_DURATION_SEC || now - startedAt >= MAX_DURATION_SEC * 1000) {
+    const isTooLong =
+      period.durationSec > MAX_DURATION_SEC || now - startedAt >= MAX_DURATION_SEC * SECOND_MS;
+    if (isTooLong || period.durationSec < MIN_DURATION_SEC) {
       throw new LocalizedError('validation.durationOutOfRange');
     }
     const schedule = scheduleSchema.parse({
@@ -83,10 +89,11 @@ export class ScheduleService {
       createdAt: now,
       updatedAt: now,
     });
+    const startsNow = request.type === 'duration' || request.time === null;
     this.scheduler.reconcileRuns((transaction) => {
       // The write of the run reports a storage failure in its banner.
       this.stores.schedules.publish(schedule).catch(() => undefined);
-      transaction.startManualRun(schedule, startedAt === now ? transaction.now : startedAt);
+      transaction.startManualRun(schedule, startsNow ? transaction.now : startedAt);
     });
     return schedule;
   }
@@ -108,16 +115,21 @@ export class ScheduleService {
     this.scheduler.reconcileRuns();
   }
 
-  private getUnusedTimerName(): string {
-    const { runs, schedules, alarms, settings } = this.stores;
-    const activeSchedules = listActiveRuns(runs.getValue().runs, schedules.getValue()).map(
-      ({ schedule }) => schedule,
-    );
-    if (activeSchedules.filter(isQuickTimer).length >= MAX_QUICK_TIMER_COUNT) {
+  private listSchedulesWithRun(): Schedule[] {
+    const { runs, schedules } = this.stores;
+    return listActiveRuns(runs.getValue().runs, schedules.getValue()).map(({ schedule }) => schedule);
+  }
+
+  private assertBelowQuickTimerLimit(): void {
+    if (this.listSchedulesWithRun().filter(isQuickTimer).length >= MAX_QUICK_TIMER_COUNT) {
       throw new LocalizedError('errors.quickTimerLimit', { limit: MAX_QUICK_TIMER_COUNT });
     }
+  }
+
+  private getUnusedTimerName(): string {
+    const { alarms, settings } = this.stores;
     const usedNames = [
-      ...activeSchedules.map(({ name }) => name),
+      ...this.listSchedulesWithRun().map(({ name }) => name),
       ...alarms.getValue().map(({ scheduleName }) => scheduleName),
     ];
     const phrases = getPhraseBook(settings.getValue().language);

@@ -23,6 +23,8 @@ function createOffsetFormat(timeZone: string): Intl.DateTimeFormat {
 export class FakeClock implements Clock {
   /** Null imitates a device without elapsed real time, as on iOS. */
   bootCount: number | null = 1;
+  /** The time that passes with each `getNow` call. On a device, no two readings need be equal. */
+  readDurationMs = 0;
   private bootedAt: number;
   private elapsedMs = 0;
   private offsetFormat: Intl.DateTimeFormat;
@@ -35,6 +37,7 @@ export class FakeClock implements Clock {
   }
 
   getNow(): number {
+    this.elapsedMs += this.readDurationMs;
     return this.bootedAt + this.elapsedMs;
   }
 
@@ -78,17 +81,17 @@ export class FakeClock implements Clock {
       next = this.findNextTimeout()
     ) {
       this.timeouts.delete(next);
-      this.elapsedMs = next.dueElapsedMs;
+      this.elapsedMs = Math.max(this.elapsedMs, next.dueElapsedMs);
       next.callback();
       await flushPromises();
     }
-    this.elapsedMs = targetElapsedMs;
+    this.elapsedMs = Math.max(this.elapsedMs, targetElapsedMs);
   }
 
   advanceTo(epochMs: number): Promise<void> {
-    if (epochMs < this.getNow())
-      throw new RangeError(`epochMs ${epochMs} is before the current time ${this.getNow()}`);
-    return this.advanceTime(epochMs - this.getNow());
+    const now = this.getNow();
+    if (epochMs < now) throw new RangeError(`epochMs ${epochMs} is before the current time ${now}`);
+    return this.advanceTime(epochMs - now);
   }
 
   private findNextTimeout(): PendingTimeout | undefined {

@@ -25,10 +25,10 @@ export class FakeDevice implements DeviceServices {
   readonly player: FakePlayer;
   readonly recorder: FakeRecorder;
   readonly notifier: FakeNotifier;
+  readonly storage: FakeStorage;
   readonly wakeLock = new FakeWakeLock();
   readonly audioSession = new FakeAudioSession();
   readonly vibrator = new FakeVibrator();
-  readonly storage = new FakeStorage();
   readonly files = new FakeFileStore();
   readonly fileDialogs = new FakeFileDialogs(this.files);
   readonly soundProbe: SoundProbe = { getDurationMs: async (uri) => this.files.decodeDurationMs(uri) };
@@ -46,5 +46,6 @@ export class FakeDevice implements DeviceServices {
     this.player = new FakePlayer(this.clock, this.log, this.files);
     this.recorder = new FakeRecorder(this.clock, this.files);
     this.notifier = new FakeNotifier(this.log);
+    this.storage = new FakeStorage(this.clock);
   }
 }

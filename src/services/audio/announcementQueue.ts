@@ -60,7 +60,8 @@ export class AnnouncementQueue {
     const entry = this.current?.entry;
     if (!entry) return;
     this.abortCurrent();
-    if (survivesInterruption(entry.item)) this.waiting.insertEntry(entry);
+    if (survivesInterruption(entry.item) && !this.waiting.hasReplacement(entry.item))
+      this.waiting.insertEntry(entry);
     else entry.item.onSettled?.({ status: 'dropped' });
   }
 
@@ -120,12 +121,12 @@ export class AnnouncementQueue {
     }
 
     const controller = new AbortController();
-    const playback = new Playback(this.dependencies, controller.signal);
+    const playback = new Playback(this.dependencies, controller.signal, item.expiresAt);
     this.current = { entry, controller };
     const outcome = await item.play(playback).then(
       (): QueueOutcome =>
-        playback.hasSpeechFailed
-          ? { status: 'failed' }
+        playback.speechFault
+          ? { status: playback.speechFault }
           : { status: 'played', startedAt: playback.startedAt ?? takenAt },
       // An item that throws must not silence the items behind it.
       (): QueueOutcome => ({ status: 'failed' }),

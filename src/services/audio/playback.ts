@@ -26,12 +26,14 @@ interface SoundSource {
 export class Playback {
   /** When the first sound or word became audible. */
   startedAt: number | null = null;
-  hasSpeechFailed = false;
+  /** Why speech was not heard, if it was not. */
+  speechFault: 'failed' | 'expired' | 'dropped' | null = null;
   stream: AudioStream;
 
   constructor(
     private readonly dependencies: PlaybackDependencies,
     readonly signal: AbortSignal,
+    private readonly expiresAt = Infinity,
   ) {
     this.stream = dependencies.stores.settings.getValue().stream;
   }
@@ -40,7 +42,11 @@ export class Playback {
   async speak(getText: () => string | null): Promise<void> {
     const { device, stores, voices } = this.dependencies;
     const voice = await Promise.race([voices.resolveVoice(), this.waitForAbort()]);
-    const text = this.signal.aborted ? null : getText();
+    if (this.signal.aborted) return;
+    // A pre-sound or a slow engine can take seconds, so what the queue checked may no longer hold.
+    if (device.audioSession.isCallActive()) return this.omitSpeech('dropped');
+    if (device.clock.getNow() >= this.expiresAt) return this.omitSpeech('expired');
+    const text = getText();
     if (text === null) return;
     if (!voice) return this.signalFailure();
 
@@ -138,8 +144,12 @@ export class Playback {
     );
   }
 
+  private omitSpeech(cause: 'expired' | 'dropped'): void {
+    this.speechFault = cause;
+  }
+
   private async signalFailure(): Promise<void> {
-    this.hasSpeechFailed = true;
+    this.speechFault = 'failed';
     await this.playSound(FAILURE_BEEP.id);
   }
 

@@ -18,7 +18,7 @@ export interface QueueItem {
   kind: QueueItemKind;
   dueAt: number;
   runId?: string;
-  /** The item is not begun at or after this instant. */
+  /** Neither the item nor its speech begins at or after this instant. */
   expiresAt?: number;
   play(playback: Playback): Promise<void>;
   onSettled?(outcome: QueueOutcome): void;

@@ -1,6 +1,7 @@
 import { getPreSoundLimitMs } from '@/models/period';
 import { getPhraseBook } from '@/phrases';
 import type { RunEvent } from '@/scheduling/advanceRun';
+import { findRingingAlarm } from '@/scheduling/alarms';
 import { SECOND_MS } from '@/scheduling/localTime';
 
 import { recordDelivery } from '../scheduler/deliveryStatistics';
@@ -124,7 +125,10 @@ export class RunAnnouncer {
 
   private vibrateIfEnabled(pattern: 'announcement' | 'finish'): void {
     const { stores, device } = this.dependencies;
-    if (stores.settings.getValue().vibrate) device.vibrator.vibrate(pattern);
+    // A new pattern would end the repeating vibration of an alarm.
+    if (stores.settings.getValue().vibrate && !findRingingAlarm(stores.alarms.getValue())) {
+      device.vibrator.vibrate(pattern);
+    }
   }
 
   private recordOutcome(event: RunEvent, outcome: QueueOutcome): void {

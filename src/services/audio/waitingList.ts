@@ -52,6 +52,14 @@ export class WaitingList {
     return replaced?.item;
   }
 
+  /** Returns whether `item` is periodic and a newer announcement of its run is waiting. */
+  hasReplacement(item: QueueItem): boolean {
+    return (
+      isPeriodic(item) &&
+      this.entries.some((entry) => entry.item.runId === item.runId && isPeriodic(entry.item))
+    );
+  }
+
   insertEntry(entry: WaitingEntry): void {
     const index = this.entries.findLastIndex((other) => compareEntries(other, entry) <= 0) + 1;
     this.entries.splice(index, 0, entry);

@@ -33,7 +33,9 @@ export class NotificationUpdater {
     // An announcement changes none of these fields, so it causes no notification work.
     const runPositions = this.stores.runs
       .getValue()
-      .runs.map((run) => `${run.id} ${run.state} ${run.periodStartedAt} ${run.extensionSec}`)
+      .runs.map(
+        (run) => `${run.id} ${run.state} ${run.periodIndex} ${run.periodStartedAt} ${run.extensionSec}`,
+      )
       .join();
     this.updateLabels();
     this.updateStatus(runPositions);
@@ -41,6 +43,7 @@ export class NotificationUpdater {
   }
 
   showMissedAlarm(alarm: Alarm): void {
+    this.updateLabels();
     const { t, formatter } = this.localization.getLocalizer();
     this.holdWakeLock(
       this.device.notifier.showMissedAlarm({

@@ -67,17 +67,23 @@ export class AlarmController {
 
   /** Settles only when the item is removed, so that nothing else plays while the alarm is ringing. */
   private async ring(alarm: Alarm, playback: Playback): Promise<void> {
-    const { device, stores, transcript } = this.dependencies;
-    if (!device.audioSession.isCallActive()) {
-      if (device.audioSession.getVolume(playback.stream) === 0) playback.stream = 'alarm';
-      if (alarm.speaksPhrase || this.hasOtherActivity(alarm)) {
-        await playback.speak(() => transcript.record(getFinishText(alarm, stores.settings.getValue(), true)));
-      }
-      const endAt = alarm.timeoutAt ?? 0;
-      if (!(await playback.loopSound(alarm.soundId, endAt)))
-        await playback.loopSound(DEFAULT_ALARM_SOUND_ID, endAt);
-    }
+    if (!this.dependencies.device.audioSession.isCallActive()) await this.playAlarm(alarm, playback);
     await playback.waitForAbort();
+  }
+
+  private async playAlarm(alarm: Alarm, playback: Playback): Promise<void> {
+    const { device, stores, transcript } = this.dependencies;
+    const speakPhrase = (): Promise<void> =>
+      playback.speak(() => transcript.record(getFinishText(alarm, stores.settings.getValue(), true)));
+    const startsWithPhrase = alarm.speaksPhrase || this.hasOtherActivity(alarm);
+    const endAt = alarm.timeoutAt ?? 0;
+
+    if (device.audioSession.getVolume(playback.stream) === 0) playback.stream = 'alarm';
+    if (startsWithPhrase) await speakPhrase();
+    if (await playback.loopSound(alarm.soundId, endAt)) return;
+    if (await playback.loopSound(DEFAULT_ALARM_SOUND_ID, endAt)) return;
+    // The player has failed, so speech is the only way left to be heard.
+    if (!startsWithPhrase) await speakPhrase();
   }
 
   private hasOtherActivity(alarm: Alarm): boolean {

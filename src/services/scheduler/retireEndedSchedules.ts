@@ -6,7 +6,7 @@ import type { Stores } from '../storage/stores';
 /** The next reconciliation finds the same schedules and writes again. */
 function ignoreWriteFailure(): void {}
 
-/** Deletes the quick timers whose run has ended, and deactivates the schedules that have no start left. */
+/** Deletes the quick timers whose run has ended, and deactivates the once-only schedules that have no start left. */
 export function retireEndedSchedules(
   stores: Stores,
   runs: ReadonlyMap<string, Run>,
@@ -18,7 +18,7 @@ export function retireEndedSchedules(
   const timerIds = idleSchedules.filter(isQuickTimer).map(({ id }) => id);
   if (timerIds.length > 0) stores.schedules.remove(timerIds).catch(ignoreWriteFailure);
 
-  const expiredSchedules = idleSchedules.filter((schedule) => schedule.active);
+  const expiredSchedules = idleSchedules.filter(({ active, repeat }) => active && repeat === 'once');
   if (expiredSchedules.length === 0) return;
   stores.schedules
     .save((schedules) =>

@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { RunEvent } from '@/scheduling/advanceRun';
-import { getAlarmDeadline } from '@/scheduling/alarms';
+import type { HistoryEntry } from '@/models/history';
+import type { BootReference } from '@/models/run';
+import { isAlarmEvent } from '@/scheduling/advanceRun';
+import { createAlarm, getAlarmDeadline } from '@/scheduling/alarms';
 import { applyClockChange, getClockShiftMs } from '@/scheduling/clockChange';
 import { addHistoryEntries, createMissedAlarmEntry } from '@/scheduling/historyEntries';
 import { type NextStartCache, RunTransaction } from '@/scheduling/runTransaction';
@@ -12,11 +14,8 @@ import { RunAnnouncer } from '../audio/runAnnouncer';
 import type { NotificationUpdater } from '../notifications/notificationUpdater';
 import { AlarmController } from './alarmController';
 import { retireEndedSchedules } from './retireEndedSchedules';
+import { StorageRetry } from './storageRetry';
 import { TimingTestController } from './timingTest';
-
-function isAlarmEvent({ type, span }: RunEvent): boolean {
-  return type === 'finish' && span.period.finishEvent === 'alarm';
-}
 
 /** Lives outside React, because on Android it runs with no screen mounted. It never polls. */
 export class Scheduler {
@@ -25,6 +24,7 @@ export class Scheduler {
   readonly alarms: AlarmController;
   readonly timingTest: TimingTestController;
   private readonly announcer: RunAnnouncer;
+  private readonly storageRetry: StorageRetry;
   private nextStartCache: NextStartCache = new WeakMap();
 
   constructor(
@@ -34,6 +34,7 @@ export class Scheduler {
     this.alarms = new AlarmController(dependencies);
     this.timingTest = new TimingTestController(dependencies);
     this.announcer = new RunAnnouncer(dependencies);
+    this.storageRetry = new StorageRetry(dependencies.stores.database, () => void this.retryStorage());
   }
 
   /**
@@ -44,18 +45,26 @@ export class Scheduler {
   reconcileRuns(command?: (transaction: RunTransaction) => void): void {
     const { device, stores } = this.dependencies;
     const releaseWakeLock = device.wakeLock.acquire();
+    const now = device.clock.getNow();
     try {
-      const now = device.clock.getNow();
-      this.adjustForClockChange(now);
-      const transaction = this.advanceSchedules(now);
-      command?.(transaction);
-      this.commit(transaction);
+      const bootReference = device.clock.getBootReference();
+      this.adjustForClockChange(bootReference, now);
+      const transaction = this.beginTransaction(now);
+      this.reconcileSchedules(transaction);
+      if (command) {
+        command(transaction);
+        // A planned run that the command ended needs its next start.
+        this.reconcileSchedules(transaction);
+      }
+      this.commit(transaction, bootReference);
       this.timingTest.reconcileTest(now);
+      this.storageRetry.reconcileRetry(now);
       this.publishNextStarts();
       retireEndedSchedules(stores, transaction.runs, this.nextStarts.getState());
       this.notifications.update(this.nextStarts.getState());
-      device.wakeUpTimer.arm(this.getNextWakeUpAt(now));
     } finally {
+      // Each wake-up arms the next one, so an error above must not skip this.
+      device.wakeUpTimer.arm(this.getNextWakeUpAt(now));
       releaseWakeLock();
     }
   }
@@ -67,10 +76,21 @@ export class Scheduler {
     this.reconcileRuns();
   }
 
-  private adjustForClockChange(now: number): void {
-    const { device, stores, queue } = this.dependencies;
+  /** Repeats the failed reads and background writes, and arms what was recovered. */
+  async retryStorage(): Promise<void> {
+    const { device, stores } = this.dependencies;
+    const releaseWakeLock = device.wakeLock.acquire();
+    try {
+      await stores.retry();
+      this.refresh();
+    } finally {
+      releaseWakeLock();
+    }
+  }
+
+  private adjustForClockChange(bootReference: BootReference | null, now: number): void {
+    const { stores, queue } = this.dependencies;
     const state = stores.runs.getValue();
-    const bootReference = device.clock.getBootReference();
     const shiftMs = getClockShiftMs(state.bootReference, bootReference);
     const adjustedState = applyClockChange(state, stores.schedules.getValue(), shiftMs, now);
     if (adjustedState !== state || bootReference?.bootCount !== state.bootReference?.bootCount) {
@@ -82,22 +102,25 @@ export class Scheduler {
     queue.remove((item) => item.kind === 'value');
   }
 
-  private advanceSchedules(now: number): RunTransaction {
+  private beginTransaction(now: number): RunTransaction {
     const { device, stores } = this.dependencies;
-    const schedules = stores.schedules.getValue();
     const transaction = new RunTransaction(stores.runs.getValue(), {
       now,
       zone: device.clock,
       nextStarts: this.nextStartCache,
       createId: () => device.createId(),
     });
-    if (stores.database.isFullyRead()) transaction.removeOrphans(schedules);
-    for (const schedule of schedules) transaction.reconcileSchedule(schedule);
+    if (stores.database.isFullyRead()) transaction.removeOrphans(stores.schedules.getValue());
     return transaction;
   }
 
-  private commit(transaction: RunTransaction): void {
-    const { stores, queue } = this.dependencies;
+  private reconcileSchedules(transaction: RunTransaction): void {
+    for (const schedule of this.dependencies.stores.schedules.getValue())
+      transaction.reconcileSchedule(schedule);
+  }
+
+  private commit(transaction: RunTransaction, bootReference: BootReference | null): void {
+    const { device, stores, queue } = this.dependencies;
     const { now, events, silencedRunIds } = transaction;
     const runs = [...transaction.runs.values()];
     if (transaction.hasChanged) {
@@ -106,23 +129,33 @@ export class Scheduler {
         runs,
         occurrences: [...transaction.occurrences.values()],
         changedAt: now,
+        bootReference,
       });
     }
+    // The queue counts an outcome of an ended run on its history entry, which must exist by then.
+    this.addToHistory(transaction.historyEntries);
     for (const runId of silencedRunIds) queue.remove((item) => item.runId === runId);
 
     const runningCount = new Set([
       ...runs.filter((run) => run.state === 'running').map((run) => run.scheduleId),
       ...events.map((event) => event.schedule.id),
     ]).size;
-    const missedAlarms = this.alarms.reconcileAlarms(events.filter(isAlarmEvent), runningCount, now);
+    const missedAlarms = [
+      ...this.alarms.reconcileAlarms(events.filter(isAlarmEvent), runningCount, now),
+      ...transaction.missedAlarmEvents.map((event) => createAlarm(device.createId(), event, false)),
+    ];
     this.announcer.announce(
       events.filter((event) => !isAlarmEvent(event)),
       runningCount,
     );
 
     for (const alarm of missedAlarms) this.notifications.showMissedAlarm(alarm);
-    const entries = [...transaction.historyEntries, ...missedAlarms.map(createMissedAlarmEntry)];
-    if (entries.length > 0) stores.history.publish(addHistoryEntries(stores.history.getValue(), entries));
+    this.addToHistory(missedAlarms.map(createMissedAlarmEntry));
+  }
+
+  private addToHistory(entries: readonly HistoryEntry[]): void {
+    const { history } = this.dependencies.stores;
+    if (entries.length > 0) history.publish(addHistoryEntries(history.getValue(), entries));
   }
 
   private publishNextStarts(): void {
@@ -141,6 +174,7 @@ export class Scheduler {
       ...this.nextStarts.getState().values(),
       ...alarms.getValue().map(getAlarmDeadline),
       this.timingTest.getDeadline(),
+      this.storageRetry.getDeadline(),
       // Only a run whose schedule could not be read still has a deadline in the past.
     ].filter((deadline): deadline is number => deadline !== null && deadline > now);
     return deadlines.length > 0 ? Math.min(...deadlines) : null;

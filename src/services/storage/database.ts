@@ -103,7 +103,8 @@ export class Database {
   async resetUnreadableKeys(): Promise<void> {
     const { unreadableKeys } = this.status.getState();
     await this.mutate([], () => this.device.storage.multiRemove(unreadableKeys));
-    this.status.setState({ unreadableKeys: [] });
+    // A failed listing hides schedules that still exist, so only a successful listing clears it.
+    this.status.setState({ unreadableKeys: unreadableKeys.filter((key) => key === KEY_LISTING) });
   }
 
   acknowledgeCorruptData(): void {

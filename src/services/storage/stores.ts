@@ -1,9 +1,9 @@
 import { type Alarm, alarmSchema } from '@/models/alarm';
 import { type HistoryEntry, historyEntrySchema } from '@/models/history';
+import { DEFAULT_PROMPTS, type Prompts, promptsSchema } from '@/models/prompts';
 import { EMPTY_RUN_STATE, type RunState } from '@/models/run';
 import { createDefaultSettings, type Settings, settingsSchema } from '@/models/settings';
 import { type Sound, soundSchema } from '@/models/sound';
-import { DEFAULT_PROMPTS, type Prompts, promptsSchema } from '@/models/prompts';
 import { addHistoryEntries } from '@/scheduling/historyEntries';
 
 import type { DeviceServices } from '../device';
@@ -18,9 +18,12 @@ function mergeByScheduleId<Item extends { scheduleId: string }>(stored: Item[], 
 }
 
 function mergeRunStates(stored: RunState, current: RunState): RunState {
+  const endedScheduleIds = current.occurrences.map((occurrence) => occurrence.scheduleId);
+  const unendedRuns = stored.runs.filter((run) => !endedScheduleIds.includes(run.scheduleId));
   return {
     ...stored,
-    runs: mergeByScheduleId(stored.runs, current.runs),
+    mutedUntil: current.mutedUntil ?? stored.mutedUntil,
+    runs: mergeByScheduleId(unendedRuns, current.runs),
     occurrences: mergeByScheduleId(stored.occurrences, current.occurrences),
   };
 }
