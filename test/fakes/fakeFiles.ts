@@ -10,6 +10,8 @@ export class FakeFileStore implements FileStore {
   /** File contents by URI. */
   readonly contents = new Map<string, Uint8Array>();
   capacityBytes = 64e9;
+  /** The readers and writers that have not been closed. */
+  openHandleCount = 0;
 
   getDocumentUri(relativePath: string): string {
     return `file:///documents/${relativePath}`;
@@ -48,20 +50,26 @@ export class FakeFileStore implements FileStore {
 
   async openReader(uri: string): Promise<ByteReader> {
     const bytes = this.readContent(uri);
+    this.openHandleCount += 1;
     return {
       sizeBytes: bytes.length,
       read: async (offset, length) => bytes.slice(offset, offset + length),
-      close: () => undefined,
+      close: () => this.closeHandle(),
     };
   }
 
   async openWriter(uri: string): Promise<ByteWriter> {
     this.writeContent(uri, new Uint8Array());
+    this.openHandleCount += 1;
     return {
       write: async (bytes) =>
         this.writeContent(uri, new Uint8Array(Buffer.concat([this.readContent(uri), bytes]))),
-      close: async () => undefined,
+      close: async () => this.closeHandle(),
     };
+  }
+
+  listUris(): string[] {
+    return [...this.contents.keys()].sort();
   }
 
   /** Throws if `uri` is missing or is not a fake sound. */
@@ -71,6 +79,10 @@ export class FakeFileStore implements FileStore {
     const header = /^SOUND (\d+);/.exec(String.fromCharCode(...this.readContent(uri).subarray(0, 32)));
     if (!header) throw new Error(`${uri} is not decodable`);
     return Number(header[1]);
+  }
+
+  private closeHandle(): void {
+    this.openHandleCount -= 1;
   }
 
   private readContent(uri: string): Uint8Array {
