@@ -1,10 +1,11 @@
 import type { Period } from '@/models/period';
 import type { Schedule } from '@/models/schedule';
 import { toLocalTime } from '@/scheduling/localTime';
+import type { NotificationActionId } from '@/services/device';
 
 import { buildManualSchedule, parseBerlinTime } from './builders';
 import { AppProcess, storeData, type StoredData } from './fakes/appProcess';
-import { flushPromises } from './fakes/fakeClock';
+import { type FakeClock, flushPromises } from './fakes/fakeClock';
 import { FakeDevice } from './fakes/fakeDevice';
 
 export interface LaunchOptions extends StoredData {
@@ -50,10 +51,43 @@ export async function startManualRuns(schedules: Schedule[], options: LaunchOpti
   return app;
 }
 
+function formatLocalTime(epochMs: number, { clock }: FakeDevice): string {
+  const { time, second } = toLocalTime(epochMs, clock);
+  return `${time}:${String(second).padStart(2, '0')}`;
+}
+
 /** Returns each utterance as "HH:mm:ss text", in the device's current zone. */
-export function listTimedSpeech({ log, clock }: FakeDevice): string[] {
-  return log.listEvents('speech').map(({ epochMs, text }) => {
-    const { time, second } = toLocalTime(epochMs, clock);
-    return `${time}:${String(second).padStart(2, '0')} ${text}`;
-  });
+export function listTimedSpeech(device: FakeDevice): string[] {
+  return device.log
+    .listEvents('speech')
+    .map(({ epochMs, text }) => `${formatLocalTime(epochMs, device)} ${text}`);
+}
+
+/** As `listTimedSpeech`, with each other audible event as "HH:mm:ss type". */
+export function listTimedAudio(device: FakeDevice): string[] {
+  return device.log.events
+    .filter(({ type }) => type !== 'notification')
+    .map(
+      ({ epochMs, type, text }) => `${formatLocalTime(epochMs, device)} ${type === 'speech' ? text : type}`,
+    );
+}
+
+/** Returns the start of each utterance as an ISO 8601 string in UTC. */
+export function listSpeechTimestamps({ log }: FakeDevice): string[] {
+  return log.listEvents('speech').map(({ epochMs }) => new Date(epochMs).toISOString());
+}
+
+/** Force-stops the app now, and launches it again at `epochMs`. */
+export async function relaunchAt(
+  { appProcess, clock }: { appProcess: AppProcess; clock: FakeClock },
+  epochMs: number,
+) {
+  appProcess.forceStop();
+  await clock.advanceTo(epochMs);
+  return appProcess.launch();
+}
+
+export async function pressNotificationAction({ notifier }: FakeDevice, actionId: NotificationActionId) {
+  notifier.actionListeners.emit(actionId);
+  await flushPromises();
 }
