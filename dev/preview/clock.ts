@@ -11,7 +11,7 @@ export class PreviewClock extends JavaScriptClock {
   }
 
   override getBootReference(): BootReference | null {
-    const { platform, bootCount } = this.conditions;
-    return platform === 'android' ? { bootCount, bootedAt: 0 } : null;
+    const { device, bootCount } = this.conditions;
+    return device === 'android' ? { bootCount, bootedAt: 0 } : null;
   }
 }

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
-/** Simulated device conditions, selected in the URL: /?platform=ios&notifications=denied */
+/** Simulated device conditions, selected in the URL: /?device=ios&notifications=denied */
 const conditionsSchema = z.object({
-  platform: z._default(z.enum(['android', 'ios', 'expo-go']), 'android'),
+  // Expo's development server reserves the parameter name "platform".
+  device: z._default(z.enum(['android', 'ios', 'expo-go']), 'android'),
   voices: z.optional(z.literal('none')),
   speech: z.optional(z.literal('failing')),
   microphone: z.optional(z.literal('denied')),

@@ -13,7 +13,7 @@ import { PreviewSpeaker } from './speaker';
 import { createStorage } from './storage';
 import { createSystemSettings } from './systemSettings';
 
-const CAPABILITIES: Record<Conditions['platform'], Capabilities> = {
+const CAPABILITIES: Record<Conditions['device'], Capabilities> = {
   android: { backgroundMode: 'service', hasAudioStreams: true, hasVoiceInstaller: true },
   ios: { backgroundMode: 'audioSession', hasAudioStreams: false, hasVoiceInstaller: false },
   'expo-go': { backgroundMode: 'foregroundOnly', hasAudioStreams: false, hasVoiceInstaller: true },
@@ -24,7 +24,7 @@ export function createPreviewServices(conditions: Conditions): DeviceServices {
   const clock = new PreviewClock(conditions);
 
   return {
-    capabilities: CAPABILITIES[conditions.platform],
+    capabilities: CAPABILITIES[conditions.device],
     clock,
     wakeUpTimer: new JavaScriptWakeUpTimer(clock),
     wakeLock: { acquire: () => () => {} },
@@ -34,7 +34,7 @@ export function createPreviewServices(conditions: Conditions): DeviceServices {
       async acquireFocus() {},
       releaseFocus() {},
       isCallActive: () => false,
-      getVolume: () => (conditions.platform === 'android' ? conditions.volume : null),
+      getVolume: () => (conditions.device === 'android' ? conditions.volume : null),
     },
     soundProbe,
     recorder: new PreviewRecorder(conditions),

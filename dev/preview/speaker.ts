@@ -53,7 +53,7 @@ export class PreviewSpeaker implements Speaker {
   }
 
   async getEngines(): Promise<SpeechEngine[]> {
-    return this.conditions.platform === 'android' ? [{ id: 'browser', name: 'Browser speech' }] : [];
+    return this.conditions.device === 'android' ? [{ id: 'browser', name: 'Browser speech' }] : [];
   }
 
   resetEngine(): void {
@@ -61,7 +61,7 @@ export class PreviewSpeaker implements Speaker {
   }
 
   async openVoiceInstaller(): Promise<void> {
-    if (this.conditions.platform === 'ios') throw new Error('Platform ios has no voice installer');
+    if (this.conditions.device === 'ios') throw new Error('device=ios has no voice installer');
     window.alert('A phone opens the voice data screen of its speech engine here.');
   }
 }

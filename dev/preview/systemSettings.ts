@@ -3,7 +3,7 @@ import type { SystemSettings } from '@/services/device';
 import type { Conditions } from './conditions';
 
 export function createSystemSettings(conditions: Conditions): SystemSettings {
-  const isAndroid = conditions.platform === 'android';
+  const isAndroid = conditions.device === 'android';
   let notificationPermission = conditions.notifications;
 
   return {
