@@ -15,9 +15,16 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const TIMESTAMP_MESSAGE = 'Expected an ISO 8601 timestamp with an offset, such as 2027-01-11T12:00:00+01:00';
+
 const timeZoneSchema = z.string().check(z.refine(isTimeZone, 'Expected an IANA time zone name'));
 const timestampSchema = z.pipe(
-  z.iso.datetime({ offset: true }),
+  z
+    .union(
+      [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+      TIMESTAMP_MESSAGE,
+    )
+    .check(z.refine((text) => !(Date.parse(text) < 0), 'Expected an instant from 1970 on')),
   z.transform((text) => Date.parse(text)),
 );
 const durationMsSchema = z.int().check(z.nonnegative());
@@ -30,6 +37,7 @@ const periodInputSchema = z.pipe(
       ...defaults,
       frequencySec: Math.min(defaults.frequencySec, input.durationSec ?? Infinity),
       ...input,
+      id: defaults.id,
     };
   }),
 );
@@ -39,7 +47,8 @@ const scheduleInputSchema = z.pipe(
   z.pipe(
     z.looseObject({ kind: z.enum(['planned', 'manual']), periods: z.array(periodInputSchema) }),
     z.transform((input): unknown => {
-      const schedule = { ...createDefaultSchedule(createSequentialId(), input.kind, []), ...input };
+      const defaults = createDefaultSchedule(createSequentialId(), input.kind, []);
+      const schedule = { ...defaults, ...input, id: defaults.id };
       return input.kind === 'manual' ? { ...schedule, active: false } : schedule;
     }),
   ),

@@ -3,7 +3,7 @@ import type { AudioStream } from '@/models/settings';
 
 import type { DeviceServices } from '../device';
 import type { Stores } from '../storage/stores';
-import { waitForResult } from '../waitForResult';
+import { waitForResult, type WaitResult } from '../waitForResult';
 import type { VoiceCatalog } from './voices';
 
 /** The time that an engine or a player gets to begin. */
@@ -20,6 +20,11 @@ export interface PlaybackDependencies {
 interface SoundSource {
   durationMs: number;
   getUri(): Promise<string>;
+}
+
+function getSpeechTimeoutMs(text: string, rate: number): number {
+  const byteCount = new TextEncoder().encode(text).length;
+  return START_TIMEOUT_MS + Math.round((byteCount * SPEECH_TIMEOUT_PER_BYTE_MS) / rate);
 }
 
 /** The audio of one queue item. Every method settles, and plays nothing once `signal` is aborted. */
@@ -51,20 +56,19 @@ export class Playback {
     if (!voice) return this.signalFailure();
 
     const { language, engineId, rate } = stores.settings.getValue();
-    const timeoutMs =
-      START_TIMEOUT_MS +
-      Math.round((new TextEncoder().encode(text).length * SPEECH_TIMEOUT_PER_BYTE_MS) / rate);
-    const { status } = await waitForResult(
-      () =>
+    const timeoutMs = getSpeechTimeoutMs(text, rate);
+    const { status } = await this.waitForAudio(
+      async (onStart) =>
         device.speaker.speak(text, {
           language,
           engineId,
           rate,
           stream: this.stream,
           voiceId: voice.id,
-          onStart: () => this.recordStart(),
+          onStart,
         }),
-      { clock: device.clock, timeoutMs, signal: this.signal },
+      // Speech that is audible gets twice the time, because digits and slow voices exceed the estimate.
+      { startTimeoutMs: timeoutMs, limitMs: 2 * timeoutMs },
     );
     if (status === 'completed') return voices.reportSuccess();
     device.speaker.stop();
@@ -101,34 +105,39 @@ export class Playback {
 
   private async playSource(method: 'play' | 'loop', source: SoundSource, limitMs: number): Promise<boolean> {
     if (this.signal.aborted || limitMs <= 0) return true;
-    const { player, clock } = this.dependencies.device;
-    const { signal, stream } = this;
-    let isAudible = false;
+    const { player } = this.dependencies.device;
     let isCancelled = false;
-    const onStart = (): void => {
-      isAudible = true;
-      this.recordStart();
-    };
-    const playing = source
-      .getUri()
-      .then((uri) => (isCancelled ? undefined : player[method](uri, { stream, onStart })));
-
-    // The first wait detects a player that never begins, long before a long sound would have ended.
-    let { status } = await waitForResult(() => playing, {
-      clock,
-      signal,
-      timeoutMs: Math.min(limitMs, START_TIMEOUT_MS),
-    });
-    if (status === 'timedOut' && isAudible && limitMs > START_TIMEOUT_MS) {
-      ({ status } = await waitForResult(() => playing, {
-        clock,
-        signal,
-        timeoutMs: limitMs - START_TIMEOUT_MS,
-      }));
-    }
+    const { status, isAudible } = await this.waitForAudio(
+      async (onStart) => {
+        const uri = await source.getUri();
+        if (!isCancelled) await player[method](uri, { stream: this.stream, onStart });
+      },
+      { startTimeoutMs: Math.min(limitMs, START_TIMEOUT_MS), limitMs },
+    );
     isCancelled = true;
     if (status !== 'completed') player.stop();
     return status === 'timedOut' ? isAudible : status !== 'failed';
+  }
+
+  /** Waits up to `startTimeoutMs` for `play`, or up to `limitMs` in total if it is audible by then. */
+  private async waitForAudio(
+    play: (onStart: () => void) => Promise<void>,
+    { startTimeoutMs, limitMs }: { startTimeoutMs: number; limitMs: number },
+  ): Promise<{ status: WaitResult<void>['status']; isAudible: boolean }> {
+    const { clock } = this.dependencies.device;
+    let isAudible = false;
+    const playing = play(() => {
+      isAudible = true;
+      this.startedAt ??= clock.getNow();
+    });
+    const waitForEnd = (timeoutMs: number): Promise<WaitResult<void>> =>
+      waitForResult(() => playing, { clock, signal: this.signal, timeoutMs });
+
+    let { status } = await waitForEnd(startTimeoutMs);
+    if (status === 'timedOut' && isAudible && limitMs > startTimeoutMs) {
+      ({ status } = await waitForEnd(limitMs - startTimeoutMs));
+    }
+    return { status, isAudible };
   }
 
   private findSource(soundId: string | null): SoundSource | undefined {
@@ -151,9 +160,5 @@ export class Playback {
   private async signalFailure(): Promise<void> {
     this.speechFault = 'failed';
     await this.playSound(FAILURE_BEEP.id);
-  }
-
-  private recordStart(): void {
-    this.startedAt ??= this.dependencies.device.clock.getNow();
   }
 }

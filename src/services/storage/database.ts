@@ -10,7 +10,8 @@ export const STORAGE_FORMAT_VERSION = 1;
 /** Stands for the key listing in `unreadableKeys`. */
 const KEY_LISTING = '*';
 
-const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+/** Only `version` is required, so that a newer format is recognized whatever else it holds. */
+const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.optional(z.unknown()) });
 
 export interface Decoded<Value> {
   /** The valid part of the data; undefined if there is none. */
