@@ -25,6 +25,8 @@ export function buildNativeVoice(overrides: Partial<NativeVoice> = {}): NativeVo
 export class AudioState {
   engineFault: 'initializationFails' | 'initializationHangs' | 'refuses' | 'fails' | 'hangs' | null = null;
   playbackFault: 'missingFile' | 'undecodableFile' | 'hangs' | null = null;
+  /** How many of the next utterances a screen reader flushes before they start. */
+  pendingFlushCount = 0;
   voices = [buildNativeVoice()];
   hasVoiceInstaller = true;
   isFocusRefused = false;
@@ -43,6 +45,7 @@ export class AudioState {
   readonly vibrations: number[][] = [];
   readonly openedInstallers: (string | null)[] = [];
   connectionCount = 0;
+  speechStopCount = 0;
   isPlaying = false;
   hasFocus = false;
   isVibrationRepeating = false;
@@ -56,6 +59,7 @@ export class AudioState {
 export class FakeAudioModule implements AndroidAudioModule {
   private readonly emitter = new EventEmitter();
   private connection: { enginePackage: string | null } | null = null;
+  private utteranceRequestId = '';
   private cancelInitialization?: () => void;
   private cancelUtterance?: () => void;
   private cancelSound?: () => void;
@@ -69,6 +73,12 @@ export class FakeAudioModule implements AndroidAudioModule {
   killEngineProcess(): void {
     this.connection = null;
     this.cancelUtterance?.();
+  }
+
+  /** Another client of the engine stops the audible utterance. */
+  interruptUtterance(): void {
+    this.cancelUtterance?.();
+    this.emitState(this.utteranceRequestId, 'stopped');
   }
 
   addListener(eventName: 'onRequestState', listener: (event: RequestStateEvent) => void): { remove(): void } {
@@ -120,8 +130,14 @@ export class FakeAudioModule implements AndroidAudioModule {
       if (engineFault === 'refuses') throw new Error('TextToSpeech.speak returned -1');
       if (engineFault === 'fails') this.emitState(requestId, 'failed');
       if (engineFault === 'fails' || engineFault === 'hangs') return;
+      if (this.state.pendingFlushCount > 0) {
+        this.state.pendingFlushCount -= 1;
+        this.emitState(requestId, 'stopped');
+        return;
+      }
 
       this.cancelUtterance?.();
+      this.utteranceRequestId = requestId;
       this.state.utterances.push({
         text,
         startedAt: Date.now(),
@@ -139,6 +155,7 @@ export class FakeAudioModule implements AndroidAudioModule {
   }
 
   stopSpeech(): Promise<void> {
+    this.state.speechStopCount += 1;
     return this.process.callAsync(() => this.cancelUtterance?.());
   }
 

@@ -72,6 +72,10 @@ export class FakePhone {
     this.instance?.audioModule.killEngineProcess();
   }
 
+  interruptUtterance(): void {
+    this.instance?.audioModule.interruptUtterance();
+  }
+
   restartService(): void {
     this.sendBroadcast('systemChange');
   }

@@ -88,6 +88,22 @@ describe('during a call', () => {
   });
 });
 
+describe('a call that begins while an alarm rings', () => {
+  it('stops the sound and leaves the vibration', async () => {
+    const app = await startLunch({ finishEvent: 'alarm' });
+    await app.advanceTo('12:03:10');
+
+    app.phone.audio.isCallActive = true;
+    await app.advanceTo('12:03:11');
+
+    expect(app.phone.audio).toMatchObject({
+      sounds: [{ isLooping: true }],
+      isPlaying: false,
+      isVibrationRepeating: true,
+    });
+  });
+});
+
 describe('the speech engine', () => {
   it('is connected again in time after its process has ended', async () => {
     const app = await startLunch();

@@ -2,10 +2,13 @@ import type { AndroidAudioModule } from '../../../modules/android-audio';
 
 let nextRequestNumber = 1;
 
+/** "flushed" means that the engine removed the utterance before it became audible. */
+export type AudioOutcome = 'ended' | 'flushed';
+
 export interface AudioRequest {
   id: string;
-  /** Resolves when the request finishes, and rejects when it fails. */
-  result: Promise<void>;
+  /** Rejects when the request fails. */
+  result: Promise<AudioOutcome>;
   isSettled(): boolean;
   resolve(): void;
   reject(error: unknown): void;
@@ -15,23 +18,30 @@ export interface AudioRequest {
 export function createAudioRequest(nativeModule: AndroidAudioModule, onStart: () => void): AudioRequest {
   const id = String(nextRequestNumber++);
   let isSettled = false;
-  let resolveResult: () => void;
+  let hasStarted = false;
+  let resolveResult: (outcome: AudioOutcome) => void;
   let rejectResult: (error: unknown) => void;
-  const result = new Promise<void>((resolve, reject) => {
+  const result = new Promise<AudioOutcome>((resolve, reject) => {
     resolveResult = resolve;
     rejectResult = reject;
   });
 
   const subscription = nativeModule.addListener('onRequestState', ({ requestId, state }) => {
     if (requestId !== id) return;
-    if (state === 'started') onStart();
+    if (state === 'started') handleStart();
     else if (state === 'finished') resolve();
+    else if (state === 'stopped') resolve(hasStarted ? 'ended' : 'flushed');
     else reject(new Error(`Audio request ${id} failed`));
   });
 
-  function resolve(): void {
+  function handleStart(): void {
+    hasStarted = true;
+    onStart();
+  }
+
+  function resolve(outcome: AudioOutcome = 'ended'): void {
     stopListening();
-    resolveResult();
+    resolveResult(outcome);
   }
 
   function reject(error: unknown): void {

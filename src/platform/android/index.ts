@@ -4,6 +4,7 @@ import { loadAndroidAudioModule } from '../../../modules/android-audio';
 import { loadAndroidBackgroundModule } from '../../../modules/android-background';
 import { createAndroidAudioSession } from './audioSession';
 import { BackgroundEvents } from './backgroundEvents';
+import { CallMonitor } from './callMonitor';
 import { AndroidClock } from './clock';
 import { ForegroundService } from './foregroundService';
 import { NativeTimers } from './nativeTimers';
@@ -26,6 +27,7 @@ export function addAndroidServices(expoServices: DeviceServices): DeviceServices
   const wakeLock = new AndroidWakeLock(backgroundModule, timers);
   const service = new ForegroundService(backgroundModule, wakeLock);
   const wakeUpTimer = new AndroidWakeUpTimer(backgroundModule, clock, wakeLock, service);
+  const callMonitor = new CallMonitor(audioModule, timers);
 
   const events = new BackgroundEvents(backgroundModule, wakeLock);
   events.subscribe('alarm', () => wakeUpTimer.refreshDeadline());
@@ -41,8 +43,8 @@ export function addAndroidServices(expoServices: DeviceServices): DeviceServices
     wakeLock,
     notifier: createAndroidNotifier(expoServices.notifier, service, events),
     systemSettings: createAndroidSystemSettings(expoServices.systemSettings, backgroundModule),
-    speaker: new AndroidSpeaker(audioModule),
-    player: new AndroidPlayer(audioModule),
+    speaker: new AndroidSpeaker(audioModule, callMonitor),
+    player: new AndroidPlayer(audioModule, callMonitor),
     audioSession: createAndroidAudioSession(audioModule),
     vibrator: createAndroidVibrator(audioModule),
   };

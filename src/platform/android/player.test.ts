@@ -59,6 +59,17 @@ it('silences a loop on stop', async () => {
   expect(phone.audio.isPlaying).toBe(false);
 });
 
+it('silences a loop when a call begins', async () => {
+  const { phone, player, options } = await loadPlayer();
+  void player.loop(URI, options);
+  await phone.advanceTime(5000);
+
+  phone.audio.isCallActive = true;
+  await phone.advanceTime(500);
+
+  expect(phone.audio.isPlaying).toBe(false);
+});
+
 it('resolves on stop when the player never calls back', async () => {
   const { phone, player, options } = await loadPlayer();
   phone.audio.playbackFault = 'hangs';

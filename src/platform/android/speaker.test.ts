@@ -97,6 +97,51 @@ describe('speak', () => {
 
     expect(phone.audio.utterances).toMatchObject([{ enginePackage: null }]);
   });
+
+  it('stops the utterance when a call begins', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    void speaker.speak('Hello', buildOptions());
+    await phone.advanceTime(2000);
+
+    phone.audio.isCallActive = true;
+    await phone.advanceTime(500);
+
+    expect(phone.audio.speechStopCount).toBe(1);
+  });
+});
+
+describe('speak, with a screen reader on the same engine', () => {
+  it('submits an utterance again that was flushed before it started', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    phone.audio.pendingFlushCount = 2;
+
+    void speaker.speak('Hello', buildOptions());
+    await phone.advanceTime(10_000);
+
+    expect(phone.audio.getSpokenTexts()).toEqual(['Hello']);
+  });
+
+  it('rejects if every submission is flushed', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    phone.audio.pendingFlushCount = Infinity;
+
+    const speech = trackPromise(speaker.speak('Hello', buildOptions()));
+    await phone.advanceTime(10_000);
+
+    expect(speech.status).toBe('rejected');
+  });
+
+  it('resolves without repeating an utterance that was interrupted while audible', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    const speech = trackPromise(speaker.speak('Hello', buildOptions()));
+    await phone.advanceTime(2000);
+
+    phone.interruptUtterance();
+    await phone.advanceTime(10_000);
+
+    expect(speech.status).toBe('resolved');
+    expect(phone.audio.getSpokenTexts()).toEqual(['Hello']);
+  });
 });
 
 describe('stop', () => {

@@ -3,9 +3,11 @@ import { Linking } from 'react-native';
 import type { Speaker, SpeakOptions, SpeechEngine, Voice } from '@/services/device';
 
 import type { AndroidAudioModule, NativeVoice } from '../../../modules/android-audio';
-import { type AudioRequest, createAudioRequest } from './audioRequest';
+import { type AudioOutcome, type AudioRequest, createAudioRequest } from './audioRequest';
+import type { CallMonitor } from './callMonitor';
 
 const SPEECH_SETTINGS_ACTION = 'com.android.settings.TTS_SETTINGS';
+const MAX_SUBMISSION_COUNT = 10;
 
 interface EngineConnection {
   engineId: string;
@@ -16,18 +18,17 @@ export class AndroidSpeaker implements Speaker {
   private connection: EngineConnection | null = null;
   private request: AudioRequest | null = null;
 
-  constructor(private readonly nativeModule: AndroidAudioModule) {}
+  constructor(
+    private readonly nativeModule: AndroidAudioModule,
+    private readonly callMonitor: CallMonitor,
+  ) {}
 
-  speak(text: string, { engineId, voiceId, rate, stream, onStart }: SpeakOptions): Promise<void> {
-    this.request?.resolve();
-    const request = createAudioRequest(this.nativeModule, onStart);
-    this.request = request;
-
-    this.callEngineWithRetry(engineId, async () => {
-      // `stop` can be called while the engine initializes.
-      if (!request.isSettled()) await this.nativeModule.startSpeech(request.id, text, voiceId, rate, stream);
-    }).catch(request.reject);
-    return request.result;
+  /** A screen reader that shares the engine flushes its queue, so an unheard utterance is submitted again. */
+  async speak(text: string, options: SpeakOptions): Promise<void> {
+    for (let submissionCount = 0; submissionCount < MAX_SUBMISSION_COUNT; submissionCount += 1) {
+      if ((await this.submitUtterance(text, options)) === 'ended') return;
+    }
+    throw new Error(`The speech engine flushed the utterance ${MAX_SUBMISSION_COUNT} times`);
   }
 
   stop(): void {
@@ -61,6 +62,22 @@ export class AndroidSpeaker implements Speaker {
       // Not every engine has a voice data screen. The system's speech settings link to the engine's own.
       await Linking.sendIntent(SPEECH_SETTINGS_ACTION);
     }
+  }
+
+  private submitUtterance(
+    text: string,
+    { engineId, voiceId, rate, stream, onStart }: SpeakOptions,
+  ): Promise<AudioOutcome> {
+    this.request?.resolve();
+    const request = createAudioRequest(this.nativeModule, onStart);
+    this.request = request;
+    this.callMonitor.watchRequest(request, () => this.stop());
+
+    this.callEngineWithRetry(engineId, async () => {
+      // `stop` can be called while the engine initializes.
+      if (!request.isSettled()) await this.nativeModule.startSpeech(request.id, text, voiceId, rate, stream);
+    }).catch(request.reject);
+    return request.result;
   }
 
   /** Android can end an idle engine's process, which shows only when the next call fails. */
