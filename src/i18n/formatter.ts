@@ -124,6 +124,11 @@ export class Formatter {
     return items.join(this.t('formats.listSeparator'));
   }
 
+  /** Lists the first three items, and an ellipsis for any others. */
+  formatShortList(items: readonly string[]): string {
+    return this.formatList(items.length > 3 ? [...items.slice(0, 3), '…'] : items);
+  }
+
   /** Formats `value` with one fraction digit. */
   formatDecimal(value: number): string {
     return value.toLocaleString(this.locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });

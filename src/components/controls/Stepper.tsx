@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { RowContent, rowStyles } from '../lists/ListRow';
+import { IconButton } from './Button';
+import type { IconName } from './Icon';
+
+interface StepperProps {
+  icon: IconName;
+  label: string;
+  /** An integer, because Android's accessibility range holds only integers. */
+  value: number;
+  valueText: string;
+  minimum: number;
+  maximum: number;
+  onChange(value: number): void;
+}
+
+/** A screen reader adjusts the value by swiping on the label, or with the two buttons. */
+export function Stepper({
+  icon,
+  label,
+  value,
+  valueText,
+  minimum,
+  maximum,
+  onChange,
+}: StepperProps): ReactElement {
+  const { t } = useLocalizer();
+  const changeBy = (step: number): void => {
+    if (value + step >= minimum && value + step <= maximum) onChange(value + step);
+  };
+
+  return (
+    <View style={styles.stepper}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuemin={minimum}
+        aria-valuemax={maximum}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        style={[rowStyles.row, styles.value]}
+      >
+        <RowContent icon={icon} title={label} description={valueText} />
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="minus"
+          mode="tonal"
+          label={t('fields.decrease', { name: label })}
+          disabled={value <= minimum}
+          onPress={() => changeBy(-1)}
+        />
+        <IconButton
+          icon="plus"
+          mode="tonal"
+          label={t('fields.increase', { name: label })}
+          disabled={value >= maximum}
+          onPress={() => changeBy(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  value: { flexGrow: 1, maxWidth: '100%', paddingRight: 0 },
+  buttons: { flexDirection: 'row', gap: 8, paddingVertical: 8, paddingRight: 12 },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/contexts/appContext';
+import { MAX_CONTENT_WIDTH } from '@/theme/theme';
+
+import { Text } from '../controls/Text';
+import { Dialog, DialogActions, DialogContent } from './Dialog';
+
+const MESSAGE_DURATIONS_MS = { info: 3000, warning: 10_000 };
+
+/** Renders the app's one confirmation dialog and one snackbar. */
+export function OverlayHost(): ReactElement {
+  const { overlays } = useAppContext();
+  const confirmation = useStore(overlays.state, (state) => state.confirmation);
+  const message = useStore(overlays.state, (state) => state.message);
+
+  return (
+    <>
+      {confirmation && (
+        <Dialog title={confirmation.title} onClose={() => confirmation.resolve(false)}>
+          <DialogContent>
+            <Text color="onSurfaceVariant">{confirmation.message}</Text>
+          </DialogContent>
+          <DialogActions
+            cancelLabel={confirmation.cancelLabel}
+            confirmLabel={confirmation.confirmLabel}
+            isDestructive={confirmation.isDestructive}
+            onCancel={() => confirmation.resolve(false)}
+            onConfirm={() => confirmation.resolve(true)}
+          />
+        </Dialog>
+      )}
+      {message && (
+        <Portal key={message.text}>
+          <View style={styles.snackbarLayer}>
+            {/* `Overlays` announces the text after the app's own speech, so this is no live region. */}
+            <Snackbar
+              visible
+              accessibilityLiveRegion="none"
+              duration={MESSAGE_DURATIONS_MS[message.severity]}
+              onDismiss={() => overlays.hideMessage()}
+              style={styles.snackbar}
+            >
+              {message.text}
+            </Snackbar>
+          </View>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin clears the tab bar and the New button.
+  snackbarLayer: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginBottom: 148,
+    pointerEvents: 'none',
+  },
+  snackbar: { marginHorizontal: 16, borderRadius: 12 },
+});

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import type { ColorToken } from '@/theme/colors';
+import { FONTS, usePalette } from '@/theme/theme';
+
+import { Icon } from '../controls/Icon';
+import { Text } from '../controls/Text';
+
+const LEGEND_LINE_HEIGHT = 20;
+const RADIUS = 8;
+
+interface OutlineProps {
+  legend: ReactNode;
+  color: ColorToken;
+  isEmphasized?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A border with a gap for `legend`. Unlike the label of Paper's TextInput, the legend wraps. */
+function Outline({ legend, color, isEmphasized, style, children }: OutlineProps): ReactElement {
+  const { fontScale } = useLayout();
+  const borderColor = usePalette()[color];
+  const width = isEmphasized ? 2 : 1;
+  const topEdge = { borderColor, borderTopWidth: width, marginTop: (LEGEND_LINE_HEIGHT * fontScale) / 2 };
+  return (
+    <View style={style}>
+      <View style={styles.legendRow}>
+        <View style={[styles.leftCorner, topEdge, { borderLeftWidth: width }]} />
+        {legend}
+        <View style={[styles.rightCorner, topEdge, { borderRightWidth: width }]} />
+      </View>
+      <View
+        style={[
+          styles.body,
+          { borderColor, borderWidth: width, paddingHorizontal: 2 - width, paddingBottom: 2 - width },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function FormSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Outline
+      color="outline"
+      legend={
+        <Text role="heading" variant="labelMedium" color="primaryText" style={styles.sectionTitle}>
+          {title}
+        </Text>
+      }
+    >
+      <View style={styles.section}>{children}</View>
+    </Outline>
+  );
+}
+
+interface FieldOutlineProps extends Pick<OutlineProps, 'style' | 'children'> {
+  label: string;
+  isInvalid: boolean;
+  isFocused?: boolean;
+}
+
+/** The control inside carries `label` for screen readers. */
+export function FieldOutline({ label, isInvalid, isFocused, ...props }: FieldOutlineProps): ReactElement {
+  const focusColor = isFocused ? 'primaryText' : undefined;
+  const color = isInvalid ? 'error' : focusColor;
+  return (
+    <Outline
+      color={color ?? 'outline'}
+      isEmphasized={color !== undefined}
+      legend={
+        <Text aria-hidden variant="bodyMedium" color={color ?? 'onSurfaceVariant'}>
+          {label}
+        </Text>
+      }
+      {...props}
+    />
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  const palette = usePalette();
+  if (!message) return null;
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={18} color={palette.error} />
+      <Text role="alert" variant="labelMedium" color="error">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendRow: { flexDirection: 'row', gap: 4 },
+  leftCorner: { width: 10, borderTopLeftRadius: RADIUS },
+  rightCorner: { flexGrow: 1, minWidth: 8, borderTopRightRadius: RADIUS },
+  body: { borderTopWidth: 0, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  section: { gap: 8, padding: 8, paddingTop: 4 },
+  sectionTitle: { fontFamily: FONTS.bold },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 4 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { type FlatListProps, StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/theme/theme';
+
+import { screenStyles } from '../layouts/Screen';
+
+/** Reanimated skips it under the system's reduced motion setting. */
+export const ROW_TRANSITION = LinearTransition.duration(200);
+
+interface VirtualListProps<Item> {
+  items: Item[];
+  renderItem: FlatListProps<Item>['renderItem'];
+  header: ReactElement;
+  footer?: ReactElement | false;
+  /** Defaults to the gutter above the home indicator. */
+  bottomPadding?: number;
+}
+
+/** A screen's list. It mounts only the rows near the viewport, so it opens as fast with 200 rows as with 5. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  footer,
+  bottomPadding,
+}: VirtualListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      itemLayoutAnimation={ROW_TRANSITION}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={screenStyles.column}
+      ListFooterComponent={<View style={screenStyles.column}>{footer}</View>}
+      contentContainerStyle={[
+        screenStyles.content,
+        styles.content,
+        { paddingBottom: bottomPadding ?? GUTTER + insets.bottom },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10 },
+});

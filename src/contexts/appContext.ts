@@ -1,0 +1,41 @@
+import { type ComponentType, createContext, use } from 'react';
+import type { View, ViewProps } from 'react-native';
+
+import type { AppServices } from '@/services/appServices';
+import type { DateTimePickerProps } from '@/services/device';
+
+import type { Overlays } from './overlays';
+import type { ScreenReader } from './screenReader';
+
+/** The parts of the interface that need a device. An entry point supplies them. */
+export interface NativeViews {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** A view whose `onMagicTap` receives VoiceOver's two-finger double tap. */
+  MagicTapView: ComponentType<ViewProps>;
+  /** Moves the screen reader's focus. */
+  focusView(view: FocusableView): void;
+}
+
+export type FocusableView = Pick<
+  View,
+  'focus' | 'blur' | 'measure' | 'measureInWindow' | 'measureLayout' | 'setNativeProps'
+>;
+
+export interface AppContextValue {
+  services: AppServices;
+  nativeViews: NativeViews;
+  overlays: Overlays;
+  screenReader: ScreenReader;
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+export function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) throw new Error('useAppContext was called outside AppContext');
+  return value;
+}
+
+export function useServices(): AppServices {
+  return useAppContext().services;
+}

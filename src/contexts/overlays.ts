@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ScreenReader } from './screenReader';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Null for a notice, which has only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+interface SnackbarMessage {
+  text: string;
+  /** An error or warning stays longer. */
+  severity: 'info' | 'warning';
+}
+
+interface OverlayState {
+  message: SnackbarMessage | null;
+  confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  /** The open modal layers, the topmost last. */
+  modalIds: string[];
+}
+
+/** What is shown above the screens: the one snackbar, the confirmation dialog and other modal layers. */
+export class Overlays {
+  readonly state = createStore<OverlayState>(() => ({ message: null, confirmation: null, modalIds: [] }));
+
+  constructor(private readonly screenReader: ScreenReader) {}
+
+  showMessage(text: string, severity: SnackbarMessage['severity'] = 'info'): void {
+    this.state.setState({ message: { text, severity } });
+    this.screenReader.announce(text);
+  }
+
+  hideMessage(): void {
+    this.state.setState({ message: null });
+  }
+
+  requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+    this.state.getState().confirmation?.resolve(false);
+    return new Promise((resolvePromise) => {
+      const resolve = (isConfirmed: boolean): void => {
+        this.state.setState({ confirmation: null });
+        resolvePromise(isConfirmed);
+      };
+      this.state.setState({ confirmation: { ...confirmation, resolve } });
+    });
+  }
+
+  /** Returns a function that removes the layer again. */
+  pushModal(modalId: string): () => void {
+    this.state.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+    return () =>
+      this.state.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
+  }
+}

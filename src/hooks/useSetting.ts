@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/appContext';
+import type { Settings } from '@/models/settings';
+
+import { useAction } from './useAction';
+
+/** Returns one setting and a function that saves it. A failed write is shown and changes nothing. */
+export function useSetting<Name extends keyof Settings>(
+  name: Name,
+): [value: Settings[Name], saveValue: (value: Settings[Name]) => void] {
+  const { settings } = useServices().stores;
+  const runAction = useAction();
+  return [
+    useStore(settings.state, (state) => state[name]),
+    (value) => void runAction(() => settings.save((current) => ({ ...current, [name]: value }))),
+  ];
+}
