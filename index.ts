@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { addAndroidServices } from '@/platform/android';
-import { DateTimePicker } from '@/platform/dateTimePicker';
 import { createExpoServices } from '@/platform/expo';
 import { addIosServices } from '@/platform/ios';
+import { nativeViews } from '@/platform/nativeViews';
 import { createAppServices } from '@/services/appServices';
 
 const addPlatformServices = Platform.OS === 'ios' ? addIosServices : addAndroidServices;
@@ -15,7 +15,7 @@ const addPlatformServices = Platform.OS === 'ios' ? addIosServices : addAndroidS
 const services = createAppServices(addPlatformServices(createExpoServices()));
 
 function Root(): ReactElement {
-  return createElement(App, { services, DateTimePicker });
+  return createElement(App, { services, nativeViews });
 }
 
 registerRootComponent(Root);

@@ -1,7 +1,7 @@
 import { type CSSProperties, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { Dialog, DialogActions, DialogContent } from '@/components/dialogs/Dialog';
 import type { DateTimePickerProps } from '@/services/device';
 
 /** Stands in for the phone's picker, which renders nothing in a browser. */
@@ -35,36 +35,26 @@ export function PreviewDateTimePicker({
   };
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content>
-          <input
-            type={mode}
-            aria-label={title}
-            lang={locale}
-            autoFocus
-            required
-            max={mode === 'date' ? '9999-12-31' : undefined}
-            value={draftValue}
-            onChange={(event) => setDraftValue(event.target.value)}
-            style={inputStyle}
-          />
-        </Dialog.Content>
-        <Dialog.Actions>
-          <Button contentStyle={styles.button} onPress={onCancel}>
-            {cancelLabel}
-          </Button>
-          <Button contentStyle={styles.button} disabled={!draftValue} onPress={() => onConfirm(draftValue)}>
-            {confirmLabel}
-          </Button>
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <Dialog title={title} onClose={onCancel}>
+      <DialogContent>
+        <input
+          type={mode}
+          aria-label={title}
+          lang={locale}
+          autoFocus
+          required
+          max={mode === 'date' ? '9999-12-31' : undefined}
+          defaultValue={value}
+          onChange={(event) => setDraftValue(event.target.value)}
+          style={inputStyle}
+        />
+      </DialogContent>
+      <DialogActions
+        cancelLabel={cancelLabel}
+        confirmLabel={confirmLabel}
+        onCancel={onCancel}
+        onConfirm={() => draftValue && onConfirm(draftValue)}
+      />
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 400 },
-  button: { minHeight: 48, minWidth: 64 },
-});

@@ -11,6 +11,7 @@ const conditionsSchema = z.object({
   exactAlarms: z.optional(z.literal('denied')),
   battery: z._default(z.enum(['unrestricted', 'optimized', 'restricted']), 'unrestricted'),
   volume: z._default(z.coerce.number().check(z.gte(0), z.lte(1)), 0.8),
+  fontScale: z._default(z.coerce.number().check(z.gte(1), z.lte(3)), 1),
   bootCount: z._default(z.pipe(z.coerce.number(), z.int()), 1),
   storage: z.optional(z.enum(['read-failure', 'write-failure'])),
 });

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { usePalette } from '@/theme/theme';
+
+import { Button } from '../controls/Button';
+import { Icon, type IconName } from '../controls/Icon';
+import { Text } from '../controls/Text';
+
+interface BannerProps {
+  message: string;
+  /** An informational banner has its own icon. Without one, the banner is a warning. */
+  infoIcon?: IconName;
+  actions?: { label: string; onPress(): void }[];
+}
+
+export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactElement {
+  const palette = usePalette();
+  const { isStacked } = useLayout();
+  const color = infoIcon ? 'onPrimaryContainer' : 'onWarningContainer';
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: infoIcon ? palette.primaryContainer : palette.warningContainer },
+      ]}
+    >
+      <View style={styles.message}>
+        {!isStacked && <Icon name={infoIcon ?? 'alert-outline'} color={palette[color]} />}
+        <Text variant="titleSmall" color={color}>
+          {message}
+        </Text>
+      </View>
+      {actions.map(({ label, onPress }) => (
+        <Button key={label} mode="outlined" color={color} label={label} onPress={onPress} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 12,
+    borderRadius: 12,
+  },
+  message: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    maxWidth: '100%',
+    paddingHorizontal: 4,
+  },
+});

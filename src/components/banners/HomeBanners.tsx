@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppContext, useServices } from '@/contexts/appContext';
+import { useClockValue } from '@/hooks/useClock';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { MINUTE_MS } from '@/scheduling/localTime';
+
+import { Banner } from './Banner';
+import { ReliabilityBanner } from './ReliabilityBanner';
+import { StorageBanners } from './StorageBanners';
+import { VoiceBanner } from './VoiceBanner';
+
+export function MuteBanner(): ReactElement | null {
+  const { services, screenReader } = useAppContext();
+  const { t, formatter } = useLocalizer();
+  const mutedUntil = useStore(services.stores.runs.state, (state) => state.mutedUntil) ?? 0;
+  const isMuted = useClockValue((now) => now < mutedUntil, mutedUntil > 0 ? MINUTE_MS : null, mutedUntil);
+  if (!isMuted) return null;
+
+  const handleUnmute = (): void => {
+    services.controls.unmute();
+    screenReader.announce(t('mute.unmuted'));
+  };
+  return (
+    <Banner
+      infoIcon="volume-off"
+      message={t('mute.mutedUntil', { time: formatter.formatInstant(mutedUntil) })}
+      actions={[{ label: t('mute.unmute'), onPress: handleUnmute }]}
+    />
+  );
+}
+
+function SnoozeBanners(): ReactElement[] {
+  const { stores, controls } = useServices();
+  const { t, formatter } = useLocalizer();
+  return useStore(stores.alarms.state)
+    .filter((alarm) => alarm.state === 'snoozed')
+    .map(({ id, scheduleName, dueAt }) => (
+      <Banner
+        key={id}
+        infoIcon="alarm-snooze"
+        message={t('alarm.snoozedUntil', { name: scheduleName, time: formatter.formatInstant(dueAt) })}
+        actions={[{ label: t('actions.dismiss'), onPress: () => controls.dismissAlarm(id) }]}
+      />
+    ));
+}
+
+export function HomeBanners(): ReactElement {
+  return (
+    <>
+      <StorageBanners />
+      <VoiceBanner fallback={<ReliabilityBanner />} />
+      <MuteBanner />
+      <SnoozeBanners />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/appContext';
+import { useClockValue, useLocalTime } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails, type TextStyle } from '@/i18n/formatter';
+import { MINUTE_MS, toLocalTime } from '@/scheduling/localTime';
+import { usePalette } from '@/theme/theme';
+
+import { IconButton } from '../controls/Button';
+import { Icon } from '../controls/Icon';
+import { Text } from '../controls/Text';
+import { TimeNumeral } from '../controls/TimeNumeral';
+import { SummaryCard } from '../layouts/Card';
+
+/** A later start is given by its day and time instead of a countdown. */
+const MAX_COUNTDOWN_MINUTES = 12 * 60;
+
+function NextStart({
+  scheduleId,
+  startAt,
+  today,
+}: {
+  scheduleId: string;
+  startAt: number;
+  today: string;
+}): ReactElement {
+  const { stores, device } = useServices();
+  const { t, formatter } = useLocalizer();
+  const palette = usePalette();
+  const name = useStore(
+    stores.schedules.state,
+    (schedules) => schedules.find(({ id }) => id === scheduleId)?.name,
+  );
+  const minuteCount = useClockValue((now) => Math.max(Math.ceil((startAt - now) / MINUTE_MS), 1), MINUTE_MS);
+
+  const describeStart = (style: TextStyle): string => {
+    if (minuteCount <= MAX_COUNTDOWN_MINUTES)
+      return t('home.nextStartIn', { name, duration: formatter.formatDuration(minuteCount * 60, style) });
+    const { date, time } = toLocalTime(startAt, device.clock);
+    return t('home.nextStartAt', {
+      name,
+      day: formatter.formatUpcomingDay(date, today, style),
+      time: formatter.formatTime(time),
+    });
+  };
+  return (
+    <View accessible role="group" aria-label={describeStart('words')} style={styles.nextStart}>
+      <Icon name="alarm" size={22} color={palette.onSummary} />
+      <Text variant="titleSmall" color="onSummary">
+        {describeStart('short')}
+      </Text>
+    </View>
+  );
+}
+
+export function ClockCard(): ReactElement {
+  const { audio, scheduler } = useServices();
+  const { t, formatter } = useLocalizer();
+  const { contentWidth } = useLayout();
+  const palette = usePalette();
+  const { date, time } = useLocalTime(MINUTE_MS);
+  const [nextStart] = [...useStore(scheduler.nextStarts)].sort((left, right) => left[1] - right[1]);
+  const longDate = formatter.formatDate(date, 'longDate');
+
+  return (
+    <SummaryCard>
+      <View style={styles.clockRow}>
+        <View
+          accessible
+          role="group"
+          aria-label={joinDetails([formatter.formatTime(time), longDate], 'words')}
+          style={styles.clock}
+        >
+          <TimeNumeral time={time} fontSize={52} maxWidth={contentWidth - 116} color={palette.onSummary} />
+          <Text color="onSummary">{longDate}</Text>
+        </View>
+        <IconButton
+          icon="volume-high"
+          size={64}
+          iconColor={palette.summary}
+          label={t('home.speakTime')}
+          onPress={() => audio.speakTime()}
+          style={{ backgroundColor: palette.onSummary }}
+        />
+      </View>
+      {nextStart && <NextStart scheduleId={nextStart[0]} startAt={nextStart[1]} today={date} />}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  clockRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  clock: { flex: 1, alignItems: 'flex-start' },
+  nextStart: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 8,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.35)',
+  },
+});

@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/appContext';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useScheduleActions } from '@/hooks/useScheduleActions';
+import { TEMPLATE_IDS } from '@/i18n/templates';
+import { isQuickTimer, type Schedule, type ScheduleKind } from '@/models/schedule';
+import { GUTTER } from '@/theme/theme';
+
+import { Button } from '../controls/Button';
+import { EmptyState } from '../layouts/EmptyState';
+import { SectionHeading } from '../layouts/Heading';
+import { screenStyles } from '../layouts/Screen';
+import { RowGroup } from '../lists/ListRow';
+import { TemplateRow } from '../lists/TemplateRow';
+import { VirtualList } from '../lists/VirtualList';
+import { ManualCard } from './ManualCard';
+import { PlannedCard } from './PlannedCard';
+
+/** Lets the last card scroll clear of the New button. */
+const BOTTOM_PADDING = 88;
+
+const ScheduleCard = memo(function ScheduleCard({ schedule }: { schedule: Schedule }) {
+  return schedule.kind === 'planned' ? (
+    <PlannedCard schedule={schedule} />
+  ) : (
+    <ManualCard schedule={schedule} />
+  );
+});
+
+function renderCard({ item }: { item: Schedule }): ReactElement {
+  return <ScheduleCard schedule={item} />;
+}
+
+function EmptyList({ kind }: { kind: ScheduleKind }): ReactElement {
+  const { t } = useLocalizer();
+  const { openEditor } = useScheduleActions();
+  return (
+    <>
+      <EmptyState
+        icon={kind === 'planned' ? 'calendar-clock' : 'timer-play-outline'}
+        title={t(`home.${kind}EmptyTitle`)}
+        message={t(`home.${kind}EmptyMessage`)}
+      >
+        <Button
+          icon="plus"
+          label={t('home.createSchedule')}
+          onPress={() => openEditor({ type: 'blank', kind })}
+        />
+      </EmptyState>
+      <SectionHeading title={t('home.templates')} />
+      <RowGroup>
+        {TEMPLATE_IDS[kind].map((templateId) => (
+          <TemplateRow
+            key={templateId}
+            templateId={templateId}
+            onPress={() => openEditor({ type: 'template', templateId })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: ReactElement }): ReactElement {
+  const { t } = useLocalizer();
+  const { openEditor } = useScheduleActions();
+  const schedules = useStore(useServices().stores.schedules.state).filter(
+    (schedule) => schedule.kind === kind && !isQuickTimer(schedule),
+  );
+  if (kind === 'planned')
+    schedules.sort(
+      (left, right) => Number(left.startTime > right.startTime) - Number(left.startTime < right.startTime),
+    );
+  const isEmpty = schedules.length === 0;
+
+  return (
+    <View style={screenStyles.fill}>
+      {/* It precedes the list, so that a screen reader reaches it without passing every card. */}
+      {!isEmpty && (
+        <Button
+          icon="plus"
+          text={t('home.new')}
+          label={t('home.newSchedule')}
+          onPress={() => openEditor({ type: 'blank', kind })}
+          style={styles.newButton}
+        />
+      )}
+      <VirtualList
+        items={schedules}
+        renderItem={renderCard}
+        header={header}
+        footer={isEmpty && <EmptyList kind={kind} />}
+        bottomPadding={isEmpty ? GUTTER : BOTTOM_PADDING}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  newButton: {
+    position: 'absolute',
+    right: GUTTER,
+    bottom: GUTTER,
+    zIndex: 1,
+    minHeight: 56,
+    paddingHorizontal: 20,
+    borderRadius: 16,
+    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.3)',
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/contexts/appContext';
+import { useSecondsUntil } from '@/hooks/useClock';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { ON_TIME_TOLERANCE_MS } from '@/models/history';
+import { SECOND_MS } from '@/scheduling/localTime';
+
+import { Banner } from '../banners/Banner';
+import { Button } from '../controls/Button';
+import { Caption } from '../controls/Text';
+
+function Countdown({ dueAt }: { dueAt: number }): ReactElement {
+  const { t, formatter } = useLocalizer();
+  const duration = formatter.formatDuration(useSecondsUntil(dueAt), 'words');
+  return <Banner infoIcon="cellphone-off" message={t('reliability.test.armed', { duration })} />;
+}
+
+function Result({ delayMs }: { delayMs: number | null }): ReactElement {
+  const { t, formatter } = useLocalizer();
+  if (delayMs === null) return <Banner message={t('reliability.test.failed')} />;
+  const delay = formatter.formatQuantity(formatter.formatDecimal(delayMs / SECOND_MS), 'second');
+  if (delayMs > ON_TIME_TOLERANCE_MS) return <Banner message={t('reliability.test.late', { delay })} />;
+  return <Banner infoIcon="check-circle-outline" message={t('reliability.test.onTime', { delay })} />;
+}
+
+export function TimingTest(): ReactElement {
+  const { services, screenReader } = useAppContext();
+  const { t, formatter } = useLocalizer();
+  const guardDoubleTap = useDoubleTapGuard();
+  const test = useStore(services.stores.runs.state, (state) => state.timingTest);
+  const isPending = test?.status === 'armed' || test?.status === 'enqueued';
+
+  const toggleTest = (): void => {
+    if (isPending) return services.controls.cancelTimingTest();
+    services.controls.startTimingTest();
+    screenReader.announce(t('reliability.test.armed', { duration: formatter.formatDuration(60, 'words') }));
+  };
+  return (
+    <>
+      <Button
+        mode={isPending ? 'outlined' : 'filled'}
+        icon="cellphone-sound"
+        label={t(isPending ? 'reliability.test.cancel' : 'reliability.test.title')}
+        onPress={() => guardDoubleTap(toggleTest)}
+      />
+      {test && (isPending ? <Countdown dueAt={test.dueAt} /> : <Result delayMs={test.delayMs} />)}
+      <Caption isCentered>{t('reliability.test.description')}</Caption>
+    </>
+  );
+}

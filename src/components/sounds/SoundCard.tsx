@@ -1,0 +1,145 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/contexts/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { ListedSound } from '@/hooks/useSounds';
+import { formatStopwatch, joinDetails } from '@/i18n/formatter';
+import { SECOND_MS } from '@/scheduling/localTime';
+import { findSchedulesUsingSound } from '@/services/sounds/soundUsage';
+import { usePalette } from '@/theme/theme';
+
+import { IconButton } from '../controls/Button';
+import { IconCircle } from '../controls/Icon';
+import { Dialog, DialogActions, DialogContent } from '../dialogs/Dialog';
+import { MenuButton } from '../dialogs/MenuButton';
+import { TextField } from '../forms/TextField';
+import { Card } from '../layouts/Card';
+import { rowStyles, TextRow } from '../lists/ListRow';
+import { useSoundNameForm } from './useSoundNameForm';
+
+function RenameForm({ sound, onClose }: { sound: ListedSound; onClose(): void }): ReactElement {
+  const { services, screenReader } = useAppContext();
+  const { t } = useLocalizer();
+  const { nameField, submitForm } = useSoundNameForm(sound.name, async (name) => {
+    await services.sounds.renameSound(sound.id, name);
+    screenReader.announce(t('status.saved', { name }));
+    onClose();
+  });
+  return (
+    <>
+      <DialogContent>
+        <TextField {...nameField} label={t('fields.name')} />
+      </DialogContent>
+      <DialogActions confirmLabel={t('actions.save')} onConfirm={submitForm} onCancel={onClose} />
+    </>
+  );
+}
+
+function SoundMenu({ sound, scheduleNames }: { sound: ListedSound; scheduleNames: string[] }): ReactElement {
+  const { services, overlays } = useAppContext();
+  const { t, formatter } = useLocalizer();
+  const runAction = useAction();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const closeDialog = (): void => setIsRenaming(false);
+  const { name } = sound;
+
+  const deleteSound = async (): Promise<void> => {
+    if (scheduleNames.length > 0) {
+      const message = t('sounds.usedBy', { names: formatter.formatList(scheduleNames) });
+      await overlays.requestConfirmation({
+        title: t('sounds.inUseTitle'),
+        message,
+        confirmLabel: t('actions.ok'),
+        cancelLabel: null,
+      });
+      return;
+    }
+    const confirmation = {
+      title: t('sounds.deleteTitle', { name }),
+      message: t('sounds.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    };
+    if (!(await overlays.requestConfirmation(confirmation))) return;
+    await services.sounds.deleteSound(sound.id);
+    overlays.showMessage(t('status.deleted', { name }));
+  };
+
+  return (
+    <>
+      <MenuButton
+        label={t('actions.optionsFor', { name })}
+        title={name}
+        commands={[
+          { icon: 'pencil-outline', label: t('actions.rename'), onPress: () => setIsRenaming(true) },
+          {
+            icon: 'trash-can-outline',
+            label: t('actions.delete'),
+            isDestructive: true,
+            onPress: () => runAction(deleteSound),
+          },
+        ]}
+      />
+      {isRenaming && (
+        <Dialog title={t('sounds.renameTitle')} onClose={closeDialog}>
+          <RenameForm sound={sound} onClose={closeDialog} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+interface SoundCardProps {
+  sound: ListedSound;
+  isPlaying: boolean;
+  isMissing: boolean;
+  onToggle(): void;
+}
+
+export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardProps): ReactElement {
+  const { services } = useAppContext();
+  const { t, formatter } = useLocalizer();
+  const palette = usePalette();
+  const scheduleNames = findSchedulesUsingSound(sound.id, useStore(services.stores.schedules.state)).map(
+    (schedule) => schedule.name,
+  );
+  const usage =
+    scheduleNames.length > 0 && t('sounds.usedBy', { names: formatter.formatShortList(scheduleNames) });
+  const durationSec = Math.max(Math.round(sound.durationMs / SECOND_MS), 1);
+  const states = [isMissing && t('sounds.missing'), isPlaying && t('sounds.playing')];
+  const { name } = sound;
+
+  return (
+    <Card isActive={isPlaying} style={[rowStyles.rowWithButton, styles.card]}>
+      {isMissing ? (
+        <IconCircle
+          name="file-alert-outline"
+          color={palette.onErrorContainer}
+          backgroundColor={palette.errorContainer}
+        />
+      ) : (
+        <IconButton
+          mode={isPlaying ? 'filled' : 'tonal'}
+          icon={isPlaying ? 'stop' : 'play'}
+          label={t(isPlaying ? 'sounds.stop' : 'sounds.play', { name })}
+          onPress={onToggle}
+        />
+      )}
+      <TextRow
+        title={name}
+        description={joinDetails([...states, formatStopwatch(durationSec), usage])}
+        label={joinDetails([name, ...states, formatter.formatDuration(durationSec, 'words'), usage], 'words')}
+      />
+      {(sound.kind === 'record' || sound.kind === 'imported') && (
+        <SoundMenu sound={sound} scheduleNames={scheduleNames} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 72, paddingLeft: 12 },
+});

@@ -1,0 +1,21 @@
+import * as z from 'zod/mini';
+
+import { nameSchema } from '@/models/fields';
+
+import type { FieldProps } from '../forms/useFieldFocus';
+import { useField, useValidatedForm } from '../forms/useValidatedForm';
+
+const formSchema = z.object({ name: nameSchema });
+
+export function useSoundNameForm(
+  initialName: string,
+  onSubmit: (name: string) => Promise<void>,
+): { nameField: FieldProps<string>; submitForm(): void } {
+  const { form, createSubmitHandler } = useValidatedForm({ name: initialName }, (values) =>
+    formSchema.safeParse(values),
+  );
+  return {
+    nameField: useField(form.control, 'name'),
+    submitForm: createSubmitHandler(({ name }) => onSubmit(name)),
+  };
+}

@@ -1,0 +1,98 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/controls/Icon';
+import { Text } from '@/components/controls/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { HomeActions } from '@/components/home/HomeActions';
+import { LastAnnouncement } from '@/components/home/LastAnnouncement';
+import { Screen } from '@/components/layouts/Screen';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { ManualScreen } from '@/screens/ManualScreen';
+import { PlannedScreen } from '@/screens/PlannedScreen';
+import { FONTS, usePalette } from '@/theme/theme';
+
+import type { TabParamList } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const TABS = [
+  { name: 'Planned', labelKey: 'navigation.planned', icon: 'calendar-clock', component: PlannedScreen },
+  { name: 'Manual', labelKey: 'navigation.manual', icon: 'timer-play-outline', component: ManualScreen },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useLocalizer();
+  const palette = usePalette();
+  return (
+    <>
+      <LastAnnouncement />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: palette.surface,
+            borderColor: palette.outlineVariant,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        {TABS.map(({ name, labelKey, icon }, index) => {
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View
+                style={[
+                  styles.indicator,
+                  { backgroundColor: isSelected ? palette.primaryContainer : palette.surface },
+                ]}
+              >
+                <Icon
+                  name={icon}
+                  color={isSelected ? palette.onPrimaryContainer : palette.onSurfaceVariant}
+                />
+              </View>
+              <Text
+                variant="labelMedium"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                isCentered
+                style={styles.label}
+              >
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+export function ScheduleTabs(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Screen title={t('app.name')} leading="menu" actions={<HomeActions />}>
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+  indicator: { width: 64, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
+  label: { fontFamily: FONTS.bold },
+});

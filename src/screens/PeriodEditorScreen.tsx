@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { FormActions } from '@/components/forms/FormActions';
+import { DurationField } from '@/components/forms/NumberFields';
+import { TextField } from '@/components/forms/TextField';
+import { useField, useValidatedForm } from '@/components/forms/useValidatedForm';
+import { ScrollScreen } from '@/components/layouts/Screen';
+import { AnnouncementSection } from '@/components/periodEditor/AnnouncementSection';
+import { FinishSection } from '@/components/periodEditor/FinishSection';
+import { parsePeriod, toFormValues, toPeriod } from '@/components/periodEditor/periodForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function PeriodEditorScreen({ route, navigation }: StackScreenProps<'PeriodEditor'>): ReactElement {
+  const { draft, recording } = route.params;
+  const { t } = useLocalizer();
+  const { form, createSubmitHandler } = useValidatedForm(toFormValues(draft.period), (values) =>
+    parsePeriod(toPeriod(values, draft.period)),
+  );
+  const { control, setValue, formState } = form;
+  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const label = useField(control, 'label');
+  const duration = useField(control, 'durationSec');
+
+  useEffect(() => {
+    if (recording) setValue(recording.fieldName, recording.soundId, { shouldDirty: true });
+  }, [recording, setValue]);
+
+  const handleSave = createSubmitHandler((editedPeriod) => {
+    releaseGuard();
+    navigation.popTo('ScheduleEditor', { source: draft.source, editedPeriod });
+  });
+
+  return (
+    <ScrollScreen
+      title={t('run.periodOf', { number: draft.periodIndex + 1, total: draft.periodCount })}
+      leading="back"
+      footer={<FormActions onSave={handleSave} />}
+    >
+      <TextField {...label} label={t('periodEditor.label')} />
+      <DurationField {...duration} />
+      <AnnouncementSection form={form} draft={draft} />
+      <FinishSection form={form} draft={draft} />
+    </ScrollScreen>
+  );
+}

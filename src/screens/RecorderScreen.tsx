@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/banners/Banner';
+import { Button, RoundButton } from '@/components/controls/Button';
+import { FormActions } from '@/components/forms/FormActions';
+import { TextField } from '@/components/forms/TextField';
+import { EmptyState } from '@/components/layouts/EmptyState';
+import { screenStyles, ScrollScreen } from '@/components/layouts/Screen';
+import { RecordingMeter } from '@/components/sounds/RecordingMeter';
+import { useSoundNameForm } from '@/components/sounds/useSoundNameForm';
+import { useAppContext } from '@/contexts/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useGoBack } from '@/hooks/useAppNavigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { usePreview } from '@/hooks/usePreview';
+import { useRecordingSession } from '@/hooks/useRecordingSession';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder'>): ReactElement {
+  const { target } = route.params;
+  const { services, overlays } = useAppContext();
+  const { t } = useLocalizer();
+  const runAction = useAction();
+  const goBack = useGoBack();
+  const guardDoubleTap = useDoubleTapGuard();
+  const { playingId, togglePreview } = usePreview();
+  const session = useRecordingSession();
+  const { status, startedAt, recording } = useStore(session.state);
+  const isRecording = status === 'recording';
+  const isRecorded = status === 'recorded';
+  const releaseGuard = useDiscardGuard(isRecording || recording !== null);
+  const [recordingCount] = useState(
+    () => services.stores.sounds.getValue().filter(({ kind }) => kind === 'record').length,
+  );
+
+  const { nameField, submitForm } = useSoundNameForm(
+    t('recorder.defaultName', { number: recordingCount + 1 }),
+    async (name) => {
+      const sound = await session.save(name);
+      releaseGuard();
+      overlays.showMessage(t('status.saved', { name }));
+      if (target)
+        navigation.popTo('PeriodEditor', {
+          draft: target.draft,
+          recording: { fieldName: target.fieldName, soundId: sound.id },
+        });
+      else goBack();
+    },
+  );
+  const toggleRecording = (): void =>
+    guardDoubleTap(() => runAction(() => (isRecording ? session.stop() : session.start())));
+  const togglePlayback = (): void => {
+    if (recording)
+      void togglePreview(recording.uri, () =>
+        services.audio.previewFile(recording.uri, recording.durationMs),
+      );
+  };
+
+  return (
+    <ScrollScreen title={t('recorder.title')} leading="back" footer={<FormActions onSave={submitForm} />}>
+      <TextField {...nameField} label={t('fields.name')} />
+      {status === 'failed' && <Banner message={t('errors.recordingFailed')} />}
+      {status === 'denied' ? (
+        <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
+          <Button
+            label={t('actions.openSettings')}
+            onPress={() => runAction(() => services.device.systemSettings.openPage('app'))}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <RecordingMeter startedAt={startedAt} recordedDurationMs={recording?.durationMs} />
+          <View style={screenStyles.roundButtonRow}>
+            <RoundButton
+              icon="restore"
+              label={t('recorder.redo')}
+              disabled={!isRecorded}
+              onPress={toggleRecording}
+            />
+            <RoundButton
+              isPrimary
+              icon={isRecording ? 'stop' : 'microphone'}
+              label={t(isRecording ? 'actions.stop' : 'sounds.record')}
+              disabled={isRecorded}
+              onPress={toggleRecording}
+            />
+            <RoundButton
+              icon={playingId ? 'stop' : 'play'}
+              label={t(playingId ? 'actions.stop' : 'actions.play')}
+              disabled={!recording || isRecording}
+              onPress={togglePlayback}
+            />
+          </View>
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

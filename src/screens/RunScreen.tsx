@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MuteBanner } from '@/components/banners/HomeBanners';
+import { VoiceBanner } from '@/components/banners/VoiceBanner';
+import { Button } from '@/components/controls/Button';
+import { Caption } from '@/components/controls/Text';
+import { ClockAction } from '@/components/home/HomeActions';
+import { EmptyState } from '@/components/layouts/EmptyState';
+import { ScrollScreen } from '@/components/layouts/Screen';
+import { PeriodTimeline } from '@/components/run/PeriodTimeline';
+import { ProgressRing } from '@/components/run/ProgressRing';
+import { RunButtons } from '@/components/run/RunButtons';
+import { RunDetails } from '@/components/run/RunDetails';
+import { describeEnd, describePosition } from '@/components/run/runText';
+import { useServices } from '@/contexts/appContext';
+import { useGoBack } from '@/hooks/useAppNavigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useActiveRuns } from '@/hooks/useRuns';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
+  const { scheduleId } = route.params;
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const goBack = useGoBack();
+  const name = useStore(
+    useServices().stores.schedules.state,
+    (schedules) => schedules.find(({ id }) => id === scheduleId)?.name,
+  );
+  const activeRun = useActiveRuns().find(({ schedule }) => schedule.id === scheduleId);
+
+  return (
+    <ScrollScreen title={name ?? t('app.name')} leading="back" actions={<ClockAction />}>
+      {activeRun ? (
+        <>
+          <VoiceBanner />
+          <MuteBanner />
+          <ProgressRing {...activeRun} />
+          <PeriodTimeline periods={activeRun.schedule.periods} activeRun={activeRun} />
+          <View style={styles.captions}>
+            <Caption>{describePosition(activeRun, localizer, 'words')}</Caption>
+            <Caption>{describeEnd(activeRun, localizer)}</Caption>
+          </View>
+          <RunDetails {...activeRun} />
+          <RunButtons {...activeRun} />
+        </>
+      ) : (
+        <EmptyState icon="flag-checkered" title={t('run.endedTitle')} message={t('run.endedMessage')}>
+          <Button label={t('actions.close')} onPress={goBack} />
+        </EmptyState>
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    marginTop: -6,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { StorageBanners } from '@/components/banners/StorageBanners';
+import { VoiceBanner } from '@/components/banners/VoiceBanner';
+import { SectionHeading } from '@/components/layouts/Heading';
+import { ScrollScreen } from '@/components/layouts/Screen';
+import { ListRow, RowGroup } from '@/components/lists/ListRow';
+import { BackupSettings } from '@/components/settings/BackupSettings';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { VoiceSettings } from '@/components/settings/VoiceSettings';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useReliabilityReport } from '@/hooks/useReliability';
+
+function ReliabilityRow(): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useAppNavigation();
+  const { summary, problems } = useReliabilityReport();
+  return (
+    <ListRow
+      icon={problems.length > 0 ? 'shield-alert-outline' : 'shield-check-outline'}
+      title={t('reliability.title')}
+      description={summary}
+      onPress={() => navigation.navigate('Reliability')}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <ScrollScreen title={t('navigation.settings')} leading="menu">
+      <StorageBanners />
+      <VoiceBanner />
+      <VoiceSettings />
+      <DisplaySettings />
+      <SectionHeading title={t('settings.reliabilitySection')} />
+      <RowGroup>
+        <ReliabilityRow />
+      </RowGroup>
+      <BackupSettings />
+    </ScrollScreen>
+  );
+}

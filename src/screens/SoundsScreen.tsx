@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { StorageBanners } from '@/components/banners/StorageBanners';
+import { Caption } from '@/components/controls/Text';
+import { EmptyState } from '@/components/layouts/EmptyState';
+import { SectionHeading } from '@/components/layouts/Heading';
+import { Screen, screenStyles } from '@/components/layouts/Screen';
+import { VirtualList } from '@/components/lists/VirtualList';
+import { SoundCard } from '@/components/sounds/SoundCard';
+import { SoundCreationButtons } from '@/components/sounds/SoundCreationButtons';
+import { useAppContext } from '@/contexts/appContext';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { usePreview } from '@/hooks/usePreview';
+import { useSoundCreation } from '@/hooks/useSoundCreation';
+import { useSounds } from '@/hooks/useSounds';
+import { BUILT_IN_SOUNDS } from '@/models/builtInSounds';
+import { MAX_SOUND_COUNT } from '@/models/limits';
+
+const SECTIONS = [
+  { kinds: ['record'], titleKey: 'sounds.recordings' },
+  { kinds: ['imported'], titleKey: 'sounds.imported' },
+  { kinds: ['chime', 'alarm'], titleKey: 'sounds.builtIn' },
+] as const;
+
+export function SoundsScreen(): ReactElement {
+  const { services, overlays } = useAppContext();
+  const { t } = useLocalizer();
+  const { playingId, togglePreview } = usePreview();
+  const creation = useSoundCreation(undefined, ({ name }) =>
+    overlays.showMessage(t('status.saved', { name })),
+  );
+  const sounds = useSounds();
+  const [missingIds, setMissingIds] = useState<string[]>([]);
+  useFocusEffect(
+    useCallback(() => void services.sounds.findMissingSoundIds().then(setMissingIds), [services]),
+  );
+
+  const ownCount = sounds.length - BUILT_IN_SOUNDS.length;
+  const rows = SECTIONS.flatMap(({ kinds, titleKey }) =>
+    sounds
+      .filter((sound) => kinds.some((kind) => kind === sound.kind))
+      .map((sound, index) => ({ id: sound.id, sound, heading: index === 0 ? t(titleKey) : null })),
+  );
+
+  return (
+    <Screen title={t('navigation.sounds')} leading="menu">
+      <VirtualList
+        items={rows}
+        header={
+          <>
+            <StorageBanners />
+            <SoundCreationButtons {...creation} isPrimary />
+            {ownCount === 0 && (
+              <EmptyState
+                icon="microphone"
+                title={t('sounds.emptyTitle')}
+                message={t('sounds.emptyMessage')}
+              />
+            )}
+          </>
+        }
+        renderItem={({ item: { id, sound, heading } }) => (
+          <View style={screenStyles.column}>
+            {heading && <SectionHeading title={heading} />}
+            <SoundCard
+              sound={sound}
+              isPlaying={id === playingId}
+              isMissing={missingIds.includes(id)}
+              onToggle={() => togglePreview(id, () => services.audio.previewSound(id))}
+            />
+          </View>
+        )}
+        footer={<Caption isCentered>{t('sounds.usage', { used: ownCount, limit: MAX_SOUND_COUNT })}</Caption>}
+      />
+    </Screen>
+  );
+}
