@@ -68,10 +68,10 @@ describe.each([0, 6] as const)('an entry at compression level %d', (level) => {
 describe('a deflate bomb', () => {
   const zeros = new Uint8Array(20_000_000);
 
-  it('is inflated in chunks of less than 5 MB', async () => {
+  it('is inflated in chunks of about 1 MB', async () => {
     const { chunks } = await readZippedContent(zeros, 6);
 
-    expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThan(5_000_000);
+    expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThan(1_100_000);
   });
 
   it('is refused before more than its declared size is delivered', async () => {

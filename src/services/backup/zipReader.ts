@@ -8,8 +8,8 @@ import { readContentOffset, type ZipEntry } from './zipDirectory';
 const METHOD_STORED = 0;
 const METHOD_DEFLATED = 8;
 
-/** fflate inflates all of its input at once, and deflate expands up to 1032 times: 4 MB from this slice. */
-const INFLATE_SLICE_BYTES = 4096;
+/** fflate inflates all of its input at once, and deflate expands up to 1032 times: 1 MB from this slice. */
+const INFLATE_SLICE_BYTES = 1024;
 
 /**
  * fflate buffers whatever follows the end of a deflate stream, without limit. A valid stream
