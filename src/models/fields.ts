@@ -16,12 +16,15 @@ export function createTextSchema(maxLength: number, messageKey: string): z.ZodMi
   );
 }
 
+/** Returns a schema for integers. It has one check instead of three, because a launch validates thousands. */
 export function createRangeSchema(
   minimum: number,
   maximum: number,
-  messageKey: string,
-): z.ZodMiniNumberFormat {
-  return z.int(messageKey).check(z.gte(minimum, messageKey), z.lte(maximum, messageKey));
+  messageKey = 'invalid',
+): z.ZodMiniNumber<number> {
+  return z
+    .number(messageKey)
+    .check(z.refine((value) => Number.isInteger(value) && value >= minimum && value <= maximum, messageKey));
 }
 
 /** IDs become part of storage keys and file names, so they contain no separator. */
@@ -29,5 +32,5 @@ export const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH, 'nameTooLong').check(
   z.minLength(1, 'nameRequired'),
 );
-export const countSchema = z.int().check(z.nonnegative());
-export const epochMsSchema = z.int().check(z.nonnegative(), z.lt(Date.UTC(10_000, 0)));
+export const countSchema = createRangeSchema(0, Number.MAX_SAFE_INTEGER);
+export const epochMsSchema = createRangeSchema(0, Date.UTC(10_000, 0) - 1);

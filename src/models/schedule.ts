@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { countSchema, epochMsSchema, idSchema, nameSchema } from './fields';
+import { countSchema, createRangeSchema, epochMsSchema, idSchema, nameSchema } from './fields';
 import { MAX_PERIOD_COUNT, MAX_ROUND_COUNT } from './limits';
 import { type Period, periodSchema } from './period';
 
@@ -11,14 +11,14 @@ const scheduleFieldsSchema = z.object({
   /** Whether a planned schedule starts. Always false for a manual one, whose run is its active state. */
   active: z.boolean(),
   /** Start days; 0 is Sunday. */
-  weekdays: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.maxLength(7)),
+  weekdays: z.array(createRangeSchema(0, 6)).check(z.maxLength(7)),
   /** Local wall-clock time, "HH:mm". */
   startTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
   onceDate: z.nullable(z.iso.date('dateRequired')),
   repeat: z.enum(['weekly', 'once']),
   /** Local date of the start that "Skip next" omits. */
   skippedDate: z.nullable(z.iso.date()),
-  roundCount: z.int().check(z.gte(1), z.lte(MAX_ROUND_COUNT)),
+  roundCount: createRangeSchema(1, MAX_ROUND_COUNT),
   /** Set on a quick timer: a temporary manual schedule that is deleted when its run ends. */
   quickTimerType: z.nullable(z.enum(['duration', 'until', 'since'])),
   /** Incremented when the periods or times change. A run with another value is out of date. */

@@ -7,13 +7,15 @@ export interface WaitingEntry {
   arrivalIndex: number;
 }
 
+function preferKind(kind: QueueItem['kind'], left: WaitingEntry, right: WaitingEntry): number {
+  return Number(right.item.kind === kind) - Number(left.item.kind === kind);
+}
+
 function compareEntries(left: WaitingEntry, right: WaitingEntry): number {
-  const preferKind = (kind: QueueItem['kind']): number =>
-    Number(right.item.kind === kind) - Number(left.item.kind === kind);
   return (
-    preferKind('alarm') ||
+    preferKind('alarm', left, right) ||
     left.dueAt - right.dueAt ||
-    preferKind('finish') ||
+    preferKind('finish', left, right) ||
     left.arrivalIndex - right.arrivalIndex
   );
 }

@@ -1,19 +1,19 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { joinDetails } from '@/i18n/formatter';
-import type { Localizer } from '@/i18n/localizer';
 import type { Alarm } from '@/models/alarm';
 import { listActiveRuns } from '@/scheduling/activeRuns';
 
 import type { DeviceServices } from '../device';
 import type { Localization } from '../localization';
 import type { Stores } from '../storage/stores';
+import { type CachedLocalizer, createCachedLocalizer } from './cachedLocalizer';
 import { createEventReminders, createFailureReminders } from './reminders';
 import { createStatusNotification, createTestNotification } from './statusNotification';
 
 /** Derives the notifications from the stores, and sends them to the device when their inputs change. */
 export class NotificationUpdater {
-  private labelLocalizer: Localizer | null = null;
+  private localizer: CachedLocalizer | null = null;
   private statusInputs: unknown[] = [];
   private reminderInputs: unknown[] = [];
 
@@ -37,14 +37,13 @@ export class NotificationUpdater {
         (run) => `${run.id} ${run.state} ${run.periodIndex} ${run.periodStartedAt} ${run.extensionSec}`,
       )
       .join();
-    this.updateLabels();
-    this.updateStatus(runPositions);
-    this.updateReminders(nextStarts, runPositions);
+    const localizer = this.prepareLocalizer();
+    this.updateStatus(localizer, runPositions);
+    this.updateReminders(localizer, nextStarts, runPositions);
   }
 
   showMissedAlarm(alarm: Alarm): void {
-    this.updateLabels();
-    const { t, formatter } = this.localization.getLocalizer();
+    const { t, formatter } = this.prepareLocalizer();
     this.holdWakeLock(
       this.device.notifier.showMissedAlarm({
         title: t('notification.missedAlarm', { name: alarm.scheduleName }),
@@ -54,11 +53,17 @@ export class NotificationUpdater {
     );
   }
 
-  private updateLabels(): void {
-    const localizer = this.localization.getLocalizer();
-    if (localizer === this.labelLocalizer) return;
-    this.labelLocalizer = localizer;
-    const { t } = localizer;
+  /** Returns the localizer of the interface language, once the device has the labels in that language. */
+  private prepareLocalizer(): CachedLocalizer {
+    const source = this.localization.getLocalizer();
+    if (this.localizer?.source !== source) {
+      this.localizer = createCachedLocalizer(source);
+      this.sendLabels(this.localizer);
+    }
+    return this.localizer;
+  }
+
+  private sendLabels({ t }: CachedLocalizer): void {
     this.holdWakeLock(
       this.device.notifier.setLabels({
         statusChannelName: t('notification.statusChannel'),
@@ -69,8 +74,7 @@ export class NotificationUpdater {
     );
   }
 
-  private updateStatus(runPositions: string): void {
-    const localizer = this.localization.getLocalizer();
+  private updateStatus(localizer: CachedLocalizer, runPositions: string): void {
     const schedules = this.stores.schedules.getValue();
     const alarms = this.stores.alarms.getValue();
     const { runs, timingTest } = this.stores.runs.getValue();
@@ -87,9 +91,12 @@ export class NotificationUpdater {
     );
   }
 
-  private updateReminders(nextStarts: ReadonlyMap<string, number>, runPositions: string): void {
+  private updateReminders(
+    localizer: CachedLocalizer,
+    nextStarts: ReadonlyMap<string, number>,
+    runPositions: string,
+  ): void {
     const { capabilities, clock, notifier } = this.device;
-    const localizer = this.localization.getLocalizer();
     const schedules = this.stores.schedules.getValue();
     const hasService = capabilities.backgroundMode === 'service';
     const inputs = [localizer, schedules, nextStarts, hasService ? '' : runPositions];
