@@ -29,7 +29,7 @@ it.each([
   [polish.formatTimerName(2), 'Minutnik 2'],
   [polish.joinParts(['Pasta', '', 'Work']), 'Pasta, Work'],
   [polish.paused, 'wstrzymano'],
-  [polish.noRuns, 'Żaden harmonogram nie jest uruchomiony'],
+  [polish.noRuns, 'Żaden plan nie jest uruchomiony'],
   [polish.voiceSample, 'Tak będą brzmiały komunikaty.'],
   [polish.timingTest, 'To jest komunikat testowy przy wyłączonym ekranie.'],
 ])('Polish phrase "%s" equals "%s"', (actual, expected) => {

@@ -60,7 +60,7 @@ export const polish: PhraseBook = {
   formatTimerName: (timerNumber) => `Minutnik ${timerNumber}`,
   joinParts: joinWithCommas,
   paused: 'wstrzymano',
-  noRuns: 'Żaden harmonogram nie jest uruchomiony',
+  noRuns: 'Żaden plan nie jest uruchomiony',
   voiceSample: 'Tak będą brzmiały komunikaty.',
   timingTest: 'To jest komunikat testowy przy wyłączonym ekranie.',
 };

@@ -37,7 +37,7 @@ it.each([
   [brazilianPortuguese.formatRemaining(22 * 3600), 'Faltam vinte e duas horas'],
   [brazilianPortuguese.formatElapsed(60), 'Passou 1 minuto'],
   [brazilianPortuguese.formatRound(3, 8), 'Rodada 3 de 8'],
-  [brazilianPortuguese.noRuns, 'Nenhuma programação está em andamento'],
+  [brazilianPortuguese.noRuns, 'Nenhuma rotina está em andamento'],
   [brazilianPortuguese.timingTest, 'Este é o aviso de teste com a tela desligada.'],
 ])('Brazilian Portuguese phrase "%s" equals "%s"', (actual, expected) => {
   expect(actual).toBe(expected);

@@ -74,6 +74,6 @@ export const brazilianPortuguese: PhraseBook = {
   formatTime: (hour, minute, hour24) =>
     hour24 ? format24HourTime(hour, minute) : format12HourTime(hour, minute, { hasHourNoun: true }),
   formatRound: (roundNumber, roundCount) => `Rodada ${roundNumber} de ${roundCount}`,
-  noRuns: 'Nenhuma programação está em andamento',
+  noRuns: 'Nenhuma rotina está em andamento',
   timingTest: 'Este é o aviso de teste com a tela desligada.',
 };
