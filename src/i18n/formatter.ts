@@ -107,6 +107,8 @@ export class Formatter {
   }
 
   formatWeekday(weekday: number, width: 'short' | 'abbreviated' | 'wide'): string {
+    const abbreviation = LOCALE_DATA[this.locale].weekdayAbbreviations?.[weekday];
+    if (abbreviation && width !== 'wide') return abbreviation;
     return this.dateLocale.localize.day(weekday as Day, { width });
   }
 
@@ -116,6 +118,7 @@ export class Formatter {
     const names = selected.map((weekday) =>
       this.formatWeekday(weekday, style === 'short' ? 'abbreviated' : 'wide'),
     );
+    if (style === 'words' && LOCALE_DATA[this.locale].inflectsWeekdayRange) return this.formatList(names);
     const isRange = selected.length > 2 && this.weekdays.join('').includes(selected.join(''));
     return isRange ? this.formatRange(names[0] ?? '', names.at(-1) ?? '', style) : this.formatList(names);
   }

@@ -2,7 +2,12 @@ import type { Locale as DateLocale } from 'date-fns';
 
 import type { Locale } from '@/models/locale';
 
-export type Catalog = typeof import('./catalogs/en-US.json');
+type OmitSingularKeys<Section> = {
+  [Key in keyof Section as Exclude<Key, `${string}_one`>]: OmitSingularKeys<Section[Key]>;
+};
+
+/** The keys that all catalogs share. Of the plural categories, only `other` exists in every language. */
+export type Catalog = OmitSingularKeys<typeof import('./catalogs/en-US.json')>;
 
 /** The data is loaded by functions, so that only the locale in use is evaluated. */
 interface LocaleData {
@@ -10,6 +15,10 @@ interface LocaleData {
   endonym: string;
   loadDateLocale(): DateLocale;
   loadCatalog(): Catalog;
+  /** Replaces the abbreviations of date-fns where they are not the customary ones. Index 0 is Sunday. */
+  weekdayAbbreviations?: readonly string[];
+  /** Whether "Monday to Friday" needs a grammatical case. date-fns has only the nominative. */
+  inflectsWeekdayRange?: boolean;
 }
 
 export const LOCALE_DATA: Record<Locale, LocaleData> = {
@@ -57,6 +66,7 @@ export const LOCALE_DATA: Record<Locale, LocaleData> = {
     endonym: 'Português (Brasil)',
     loadDateLocale: () => require('date-fns/locale/pt-BR').ptBR,
     loadCatalog: () => require('./catalogs/pt-BR.json'),
+    weekdayAbbreviations: ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'],
   },
   'sv-SE': {
     endonym: 'Svenska',
@@ -67,16 +77,21 @@ export const LOCALE_DATA: Record<Locale, LocaleData> = {
     endonym: 'Nederlands',
     loadDateLocale: () => require('date-fns/locale/nl').nl,
     loadCatalog: () => require('./catalogs/nl-NL.json'),
+    weekdayAbbreviations: ['zo', 'ma', 'di', 'wo', 'do', 'vr', 'za'],
   },
   'ru-RU': {
     endonym: 'Русский',
     loadDateLocale: () => require('date-fns/locale/ru').ru,
     loadCatalog: () => require('./catalogs/ru-RU.json'),
+    weekdayAbbreviations: ['Вс', 'Пн', 'Вт', 'Ср', 'Чт', 'Пт', 'Сб'],
+    inflectsWeekdayRange: true,
   },
   'pl-PL': {
     endonym: 'Polski',
     loadDateLocale: () => require('date-fns/locale/pl').pl,
     loadCatalog: () => require('./catalogs/pl-PL.json'),
+    weekdayAbbreviations: ['Nd', 'Pn', 'Wt', 'Śr', 'Cz', 'Pt', 'Sb'],
+    inflectsWeekdayRange: true,
   },
   'zh-CN': {
     endonym: '简体中文',
@@ -92,5 +107,6 @@ export const LOCALE_DATA: Record<Locale, LocaleData> = {
     endonym: 'Türkçe',
     loadDateLocale: () => require('date-fns/locale/tr').tr,
     loadCatalog: () => require('./catalogs/tr-TR.json'),
+    weekdayAbbreviations: ['Paz', 'Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt'],
   },
 };
