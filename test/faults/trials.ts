@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8 } from 'fflate';
 
 import { buildManualSchedule, buildPlannedSchedule, buildSound } from '../builders';
