@@ -7,7 +7,7 @@ function createProject(platform, testMatch) {
     testMatch,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     transformIgnorePatterns,
   };

@@ -15,9 +15,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { OverlayHost } from '@/components/dialogs/OverlayHost';
-import { AppContext, type AppContextValue, type NativeViews, useAppContext } from '@/contexts/appContext';
-import { Overlays } from '@/contexts/overlays';
-import { ScreenReader } from '@/contexts/screenReader';
+import {
+  AppContext,
+  type AppContextValue,
+  createAppContext,
+  type NativeViews,
+  useAppContext,
+} from '@/contexts/appContext';
 import { useSetting } from '@/hooks/useSetting';
 import { useStateAnnouncements } from '@/hooks/useStateAnnouncements';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -93,10 +97,7 @@ export function App({
   const [context, setContext] = useState<AppContextValue | null>(null);
 
   useEffect(() => {
-    const screenReader = new ScreenReader(services, nativeViews.focusView);
-    void services.ready.then(() =>
-      setContext({ services, nativeViews, screenReader, overlays: new Overlays(screenReader) }),
-    );
+    void services.ready.then(() => setContext(createAppContext(services, nativeViews)));
   }, [services, nativeViews]);
 
   if (!context || (!areFontsLoaded && !fontError)) return null;

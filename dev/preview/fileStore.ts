@@ -26,7 +26,7 @@ export async function writeTemporaryFile(blob: Blob): Promise<string> {
 }
 
 export const fileStore: FileStore = {
-  getDocumentUri: (relativePath) => `file:///document/${relativePath}`,
+  getDocumentUri: (relativePath) => `file:///documents/${relativePath}`,
   getCacheUri: (relativePath) => `file:///cache/${relativePath}`,
   getSoundAssetUri,
 

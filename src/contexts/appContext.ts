@@ -4,8 +4,8 @@ import type { View, ViewProps } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/device';
 
-import type { Overlays } from './overlays';
-import type { ScreenReader } from './screenReader';
+import { Overlays } from './overlays';
+import { ScreenReader } from './screenReader';
 
 /** The parts of the interface that need a device. An entry point supplies them. */
 export interface NativeViews {
@@ -26,6 +26,11 @@ export interface AppContextValue {
   nativeViews: NativeViews;
   overlays: Overlays;
   screenReader: ScreenReader;
+}
+
+export function createAppContext(services: AppServices, nativeViews: NativeViews): AppContextValue {
+  const screenReader = new ScreenReader(services, nativeViews.focusView);
+  return { services, nativeViews, screenReader, overlays: new Overlays(screenReader) };
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { StorageBanners } from '@/components/banners/StorageBanners';
-import { VoiceBanner } from '@/components/banners/VoiceBanner';
 import { SectionHeading } from '@/components/layouts/Heading';
 import { ScrollScreen } from '@/components/layouts/Screen';
 import { ListRow, RowGroup } from '@/components/lists/ListRow';
@@ -31,7 +30,6 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={t('navigation.settings')} leading="menu">
       <StorageBanners />
-      <VoiceBanner />
       <VoiceSettings />
       <DisplaySettings />
       <SectionHeading title={t('settings.reliabilitySection')} />

@@ -8,6 +8,8 @@ import { Button } from '../controls/Button';
 import { Icon, type IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
+const MAX_INLINE_MESSAGE_LENGTH = 80;
+
 interface BannerProps {
   message: string;
   /** An informational banner has its own icon. Without one, the banner is a warning. */
@@ -19,6 +21,7 @@ export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactE
   const palette = usePalette();
   const { isStacked } = useLayout();
   const color = infoIcon ? 'onPrimaryContainer' : 'onWarningContainer';
+  const fitsBesideAction = !isStacked && actions.length === 1 && message.length <= MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View
       style={[
@@ -26,7 +29,7 @@ export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactE
         { backgroundColor: infoIcon ? palette.primaryContainer : palette.warningContainer },
       ]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, fitsBesideAction && styles.messageBesideAction]}>
         {!isStacked && <Icon name={infoIcon ?? 'alert-outline'} color={palette[color]} />}
         <Text variant="titleSmall" color={color}>
           {message}
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: 12,
   },
+  messageBesideAction: { flexBasis: 170 },
   message: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -32,14 +32,7 @@ function Outline({ legend, color, isEmphasized, style, children }: OutlineProps)
         {legend}
         <View style={[styles.rightCorner, topEdge, { borderRightWidth: width }]} />
       </View>
-      <View
-        style={[
-          styles.body,
-          { borderColor, borderWidth: width, paddingHorizontal: 2 - width, paddingBottom: 2 - width },
-        ]}
-      >
-        {children}
-      </View>
+      <View style={[styles.body, { borderColor }, isEmphasized && styles.emphasizedBody]}>{children}</View>
     </View>
   );
 }
@@ -100,7 +93,16 @@ const styles = StyleSheet.create({
   legendRow: { flexDirection: 'row', gap: 4 },
   leftCorner: { width: 10, borderTopLeftRadius: RADIUS },
   rightCorner: { flexGrow: 1, minWidth: 8, borderTopRightRadius: RADIUS },
-  body: { borderTopWidth: 0, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  // The padding makes up for the thinner border, so that the content does not move on focus.
+  body: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    paddingHorizontal: 1,
+    paddingBottom: 1,
+    borderBottomLeftRadius: RADIUS,
+    borderBottomRightRadius: RADIUS,
+  },
+  emphasizedBody: { borderWidth: 2, paddingHorizontal: 0, paddingBottom: 0 },
   section: { gap: 8, padding: 8, paddingTop: 4 },
   sectionTitle: { fontFamily: FONTS.bold },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 4 },

@@ -44,7 +44,7 @@ export function useScheduleCommands(schedule: Schedule): [Command, Command, Comm
 }
 
 export interface CardContent {
-  numeral?: { digits: string; suffix?: string; caption: string };
+  numeral?: { digits: string; suffix?: string; caption: string; minWidth: number };
   description: string;
   chips: Chip[];
   /** The numeral and the description in words. */
@@ -86,7 +86,7 @@ export function CardSummary({
         <View
           style={
             hasNumeralColumn
-              ? [styles.numeralColumn, { borderColor: palette.outlineVariant }]
+              ? [styles.numeralColumn, { minWidth: numeral.minWidth, borderColor: palette.outlineVariant }]
               : styles.numeralRow
           }
         >
@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
   numeralColumn: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 76,
+
     paddingRight: 10,
     borderRightWidth: 1,
   },

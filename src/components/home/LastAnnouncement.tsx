@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/appContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { GUTTER, usePalette } from '@/theme/theme';
 
+import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
-import { Touchable } from '../controls/Touchable';
 
-/** The last spoken text. A tap repeats it in full. */
 export function LastAnnouncement(): ReactElement | null {
   const { transcript, audio } = useServices();
   const { t } = useLocalizer();
@@ -19,18 +18,17 @@ export function LastAnnouncement(): ReactElement | null {
   if (text === null) return null;
 
   return (
-    <Touchable
-      label={t('home.lastAnnouncement', { text })}
-      accessibilityHint={t('run.repeat')}
-      onPress={() => audio.repeatText(text)}
+    <View
       style={[styles.bar, { backgroundColor: palette.activeSurface, borderColor: palette.outlineVariant }]}
     >
       <Icon name="message-text-outline" size={20} color={palette.primary} />
-      <Text variant="titleSmall" numberOfLines={3} style={styles.text}>
-        {t('formats.quote', { text })}
-      </Text>
-      <Icon name="replay" size={20} color={palette.onSurfaceVariant} />
-    </Touchable>
+      <ScrollView tabIndex={0} style={styles.scroll}>
+        <View accessible role="group" aria-label={t('home.lastAnnouncement', { text })} style={styles.text}>
+          <Text variant="titleSmall">{t('formats.quote', { text })}</Text>
+        </View>
+      </ScrollView>
+      <IconButton icon="replay" label={t('run.repeat')} onPress={() => audio.repeatText(text)} />
+    </View>
   );
 }
 
@@ -39,9 +37,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 4,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
     borderTopWidth: 1,
   },
-  text: { flex: 1 },
+  scroll: { flex: 1, maxHeight: 96 },
+  text: { paddingVertical: 4 },
 });

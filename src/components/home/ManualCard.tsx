@@ -18,7 +18,7 @@ import { Card } from '../layouts/Card';
 import { describeRun } from '../run/runText';
 import { type CardContent, CardProgress, cardStyles, CardSummary, useScheduleCommands } from './CardParts';
 
-function getDurationNumeral(durationSec: number, { t }: Localizer): CardContent['numeral'] {
+function getDurationNumeral(durationSec: number, { t }: Localizer): { digits: string; caption: string } {
   if (durationSec < 60) return { digits: String(durationSec), caption: t('units.secondSymbol') };
   if (durationSec % 3600 === 0) return { digits: String(durationSec / 3600), caption: t('units.hourSymbol') };
   return {
@@ -44,7 +44,7 @@ function getIdleContent(schedule: Schedule, localizer: Localizer): CardContent {
   if (periods.some((period) => period.finishEvent === 'alarm'))
     chips.push({ icon: 'alarm', text: t('card.alarm') });
   return {
-    numeral: getDurationNumeral(durationSec, localizer),
+    numeral: { ...getDurationNumeral(durationSec, localizer), minWidth: 60 },
     description,
     chips,
     detailLabels: [formatter.formatDuration(durationSec, 'words'), description],

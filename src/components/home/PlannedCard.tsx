@@ -101,7 +101,7 @@ export function PlannedCard({ schedule }: { schedule: Schedule }): ReactElement 
     <Card isActive={run !== undefined}>
       <View style={cardStyles.row}>
         <CardSummary
-          numeral={{ digits, suffix: dayPeriod, caption: describeState('short') }}
+          numeral={{ digits, suffix: dayPeriod, caption: describeState('short'), minWidth: 76 }}
           title={name}
           description={describeSchedule('short')}
           detailLabels={[

@@ -9,9 +9,9 @@ import { Text } from '../controls/Text';
 export function Card({ isActive, style, ...props }: ViewProps & { isActive?: boolean }): ReactElement {
   const palette = usePalette();
   const stateStyle = isActive
-    ? { backgroundColor: palette.activeSurface, borderColor: palette.primary, borderWidth: 2 }
-    : { backgroundColor: palette.surface, borderColor: palette.outlineVariant, borderWidth: 1, padding: 1 };
-  return <View style={[styles.card, stateStyle, style]} {...props} />;
+    ? { backgroundColor: palette.activeSurface, borderColor: palette.primary }
+    : { backgroundColor: palette.surface, borderColor: palette.outlineVariant };
+  return <View style={[styles.card, isActive && styles.activeCard, stateStyle, style]} {...props} />;
 }
 
 export function SummaryCard({ style, ...props }: ViewProps): ReactElement {
@@ -37,6 +37,7 @@ export function HeadlineCard({ overline, headline, description }: HeadlineCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 12, overflow: 'hidden' },
+  card: { padding: 1, borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
+  activeCard: { padding: 0, borderWidth: 2 },
   summary: { gap: 4, padding: 20, borderRadius: 16 },
 });

@@ -27,12 +27,17 @@ export interface PeriodFormProps {
   draft: PeriodDraft;
 }
 
+/** The fields that can be invalid are in screen order, which decides the one that receives the focus. */
 export function toFormValues(period: Period): PeriodFormValues {
+  const { label, durationSec, message, recordId, frequencySec, alarmRepeatSec, ...otherFields } = period;
   return {
-    ...period,
-    durationSec: toDurationInput(period.durationSec),
-    frequencySec: toIntervalInput(period.frequencySec),
-    alarmRepeatSec: toIntervalInput(period.alarmRepeatSec),
+    label,
+    durationSec: toDurationInput(durationSec),
+    message,
+    recordId,
+    frequencySec: toIntervalInput(frequencySec),
+    alarmRepeatSec: toIntervalInput(alarmRepeatSec),
+    ...otherFields,
   };
 }
 

@@ -67,7 +67,7 @@ export function RunDetails(activeRun: ActiveRun): ReactElement {
       <View style={rowStyles.rowWithButton}>
         <AnnouncementText
           {...activeRun}
-          title={lastText ? t('formats.quote', { text: lastText }) : t('run.noAnnouncement')}
+          title={lastText ? t('formats.quote', { text: lastText }) : t('run.announcements')}
         />
         {lastText && (
           <IconButton icon="replay" label={t('run.repeat')} onPress={() => audio.repeatText(lastText)} />

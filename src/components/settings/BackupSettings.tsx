@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useAppContext } from '@/contexts/appContext';
@@ -19,19 +19,17 @@ function RestoreDialog({ backup, onClose }: { backup: OpenedBackup; onClose(): v
   const [withSettings, setWithSettings] = useState(false);
   const { createdAt, scheduleCount, newScheduleCount, soundCount, newSoundCount } = backup.summary;
 
-  const closeBackup = async (): Promise<void> => {
-    onClose();
-    await backup.close();
-  };
+  useEffect(() => () => void backup.close(), [backup]);
+
   const restoreBackup = async (): Promise<void> => {
     await backup.restore({ withSettings });
     // The restored settings can have changed the language.
     overlays.showMessage(services.localization.getLocalizer().t('backup.restored'));
-    await closeBackup();
+    onClose();
   };
 
   return (
-    <Dialog title={t('backup.restoreTitle')} onClose={() => runAction(closeBackup)}>
+    <Dialog title={t('backup.restoreTitle')} onClose={() => runAction(onClose)}>
       <DialogContent>
         <Text color="onSurfaceVariant">
           {t('backup.createdOn', {
@@ -55,7 +53,7 @@ function RestoreDialog({ backup, onClose }: { backup: OpenedBackup; onClose(): v
         confirmLabel={t('backup.confirmRestore')}
         disabled={isPending}
         onConfirm={() => runAction(restoreBackup)}
-        onCancel={() => runAction(closeBackup)}
+        onCancel={() => runAction(onClose)}
       />
     </Dialog>
   );

@@ -1,7 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, use, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppContext, useServices } from '@/contexts/appContext';
+import { useServices } from '@/contexts/appContext';
+import { ScrollContext } from '@/contexts/scrollContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSetting } from '@/hooks/useSetting';
 import { getVoiceProblem } from '@/hooks/useStateAnnouncements';
@@ -10,9 +12,11 @@ import { matchesRegion, selectVoice } from '@/services/audio/voices';
 import type { SpeechEngine } from '@/services/device';
 
 import { Banner } from '../banners/Banner';
+import { VoiceBanner } from '../banners/VoiceBanner';
 import { Button } from '../controls/Button';
 import { Stepper } from '../controls/Stepper';
 import { SectionHeading } from '../layouts/Heading';
+import { screenStyles } from '../layouts/Screen';
 import { RowGroup } from '../lists/ListRow';
 import { LANGUAGE_OPTIONS, OptionSetting, SwitchSetting } from './SettingRows';
 
@@ -50,8 +54,9 @@ function RateSetting(): ReactElement {
 }
 
 export function VoiceSettings(): ReactElement {
-  const { services, overlays } = useAppContext();
-  const { voices, audio, device } = services;
+  const { voices, audio, device } = useServices();
+  const scrollToView = use(ScrollContext);
+  const headerRef = useRef<View>(null);
   const { t, formatter } = useLocalizer();
   const [language] = useSetting('language');
   const [voiceId] = useSetting('voiceId');
@@ -60,18 +65,20 @@ export function VoiceSettings(): ReactElement {
   const voice = selectVoice(usableVoices, voiceId);
 
   const testVoice = async (): Promise<void> => {
-    // The banner is at the top of the screen, which can be scrolled out of view.
-    if (getVoiceProblem(voices.state.getState()) === 'missing')
-      overlays.showMessage(t('voice.missing'), 'warning');
+    voices.invalidate();
     await audio.testVoice();
+    if (getVoiceProblem(voices.state.getState()) && headerRef.current) scrollToView?.(headerRef.current);
   };
 
   return (
     <>
-      {voice && !matchesRegion(voice, language) && (
-        <Banner infoIcon="information-outline" message={t('settings.otherRegionVoice')} />
-      )}
-      <SectionHeading title={t('settings.voiceSection')} />
+      <View ref={headerRef} collapsable={false} style={screenStyles.column}>
+        <VoiceBanner />
+        {voice && !matchesRegion(voice, language) && (
+          <Banner infoIcon="information-outline" message={t('settings.otherRegionVoice')} />
+        )}
+        <SectionHeading title={t('settings.voiceSection')} />
+      </View>
       <RowGroup>
         <OptionSetting
           name="language"

@@ -1,9 +1,13 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { FakeDevice } from '@test/fakes/fakeDevice';
 import { PaperProvider } from 'react-native-paper';
 
+import { AppContext, createAppContext } from '@/contexts/appContext';
+import { createAppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/device';
 
+import { nativeViews } from '../nativeViews';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -79,7 +83,14 @@ describe('Android', () => {
 
 describe('iOS', () => {
   function selectTime(instant: string): void {
-    render(<IosDateTimePicker {...PROPS} />, { wrapper: PaperProvider });
+    const context = createAppContext(createAppServices(new FakeDevice(0)), nativeViews);
+    render(
+      <AppContext value={context}>
+        <PaperProvider>
+          <IosDateTimePicker {...PROPS} />
+        </PaperProvider>
+      </AppContext>,
+    );
     const pickerProps = jest.mocked(NativeDateTimePicker).mock.lastCall?.[0];
     act(() => pickerProps?.onValueChange?.(CHANGE_EVENT, new Date(instant)));
   }

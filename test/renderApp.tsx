@@ -1,0 +1,112 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
+
+import { App } from '@/App';
+import type { DateTimePickerProps } from '@/services/device';
+
+import { flushPromises } from './fakes/fakeClock';
+import { launchApp, type LaunchOptions } from './launchApp';
+
+type Role = Parameters<typeof screen.getByRole>[0];
+
+// The app's time is the fake device's. This only keeps the libraries' animations from running.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }));
+
+function FakeDateTimePicker({ title, onConfirm }: DateTimePickerProps) {
+  return <TextInput aria-label={`${title} picker`} onChangeText={onConfirm} />;
+}
+
+/** Runs `action` and waits for the renders and promises that follow from it. */
+export function applyChange(action: () => unknown) {
+  return act(async () => {
+    await action();
+    await flushPromises();
+  });
+}
+
+/** Renders the real app, with only the device faked. */
+export async function renderApp(options?: LaunchOptions) {
+  const app = await launchApp(options);
+  const announcements: string[] = [];
+  const focusedLabels: string[] = [];
+  const onCommit = jest.fn();
+  jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockImplementation((text) => announcements.push(text));
+  const nativeViews = {
+    DateTimePicker: FakeDateTimePicker,
+    MagicTapView: View,
+    focusView: (view: object) =>
+      focusedLabels.push(
+        Reflect.get(view, 'props')['aria-label'] ?? Reflect.get(view, 'props').accessibilityLabel,
+      ),
+  };
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App services={app.services} nativeViews={nativeViews} />
+    </Profiler>,
+  );
+  await applyChange(() => app.services.ready);
+  const advanceTime = (durationMs: number) => applyChange(() => app.clock.advanceTime(durationMs));
+  return { ...app, announcements, focusedLabels, onCommit, advanceTime };
+}
+
+/** Matches a label that is `name`, or begins with `name` and a comma. */
+function createLabelPattern(name: string) {
+  return new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|, )`);
+}
+
+export function getControl(name: string, role: Role = 'button') {
+  return screen.getByRole(role, { name: createLabelPattern(name) });
+}
+
+export function queryControl(name: string, role: Role = 'button') {
+  return screen.queryByRole(role, { name: createLabelPattern(name) });
+}
+
+export function getLabel(name: string): string {
+  return getControl(name).props.accessibilityLabel;
+}
+
+export function press(name: string, role: Role = 'button') {
+  const control = getControl(name, role);
+  return applyChange(() => void fireEvent.press(control));
+}
+
+export async function pressButtons(...names: string[]) {
+  for (const name of names) await press(name);
+}
+
+/** Presses twice before the app can render or finish a write. */
+export function pressTwice(name: string, role: Role = 'button') {
+  const control = getControl(name, role);
+  return applyChange(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+export function enterText(label: string, text: string) {
+  const input = screen.getByLabelText(label);
+  return applyChange(() => fireEvent.changeText(input, text));
+}
+
+export async function selectOption(fieldLabel: string, optionLabel: string) {
+  await press(fieldLabel);
+  await press(optionLabel, 'radio');
+}
+
+export async function pickDateTime(fieldLabel: string, value: string) {
+  await press(fieldLabel);
+  await enterText(`${fieldLabel} picker`, value);
+}
+
+export function performAction(name: string, actionName: string, role: Role = 'button') {
+  const control = getControl(name, role);
+  return applyChange(() => void fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
+export function openManualTab() {
+  return press('Manual', 'tab');
+}

@@ -1,0 +1,165 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildEveningSchedule, buildManualSchedule } from '@test/builders';
+import {
+  applyChange,
+  enterText,
+  getControl,
+  getLabel,
+  openManualTab,
+  performAction,
+  press,
+  pressButtons,
+  queryControl,
+  renderApp,
+} from '@test/renderApp';
+
+async function startTea() {
+  const app = await renderApp({
+    schedules: [buildManualSchedule('Tea', [{ durationSec: 120, finishEvent: 'alarm' }])],
+  });
+  await openManualTab();
+  await press('Tea', 'switch');
+  return app;
+}
+
+describe('focus', () => {
+  it.each([
+    ['the title after navigation', ['Create a schedule'], 'New schedule'],
+    ['the title after going back', ['Create a schedule', 'Back'], 'Hourcall'],
+    ['the title of a dialog', ['Settings', 'Appearance'], 'Appearance'],
+    [
+      'the control that opened a closed dialog',
+      ['Settings', 'Appearance', 'Cancel'],
+      'Appearance, Same as the phone',
+    ],
+  ])('moves to %s', async (_target, buttons, expectedLabel) => {
+    const { focusedLabels, advanceTime } = await renderApp();
+
+    await pressButtons(...buttons);
+    await advanceTime(500);
+
+    expect(focusedLabels).toEqual([expectedLabel]);
+  });
+
+  it('moves to the first invalid field', async () => {
+    const { focusedLabels, advanceTime } = await renderApp();
+    await pressButtons('Create a schedule', 'Period 1');
+    await enterText('Every', '99');
+    await press('Message', 'radio');
+
+    await press('Save');
+    await applyChange(() => jest.advanceTimersByTime(0));
+    await advanceTime(500);
+
+    expect(focusedLabels).toEqual(['Message to speak']);
+  });
+
+  it('moves to Dismiss when an alarm rings', async () => {
+    const { focusedLabels, advanceTime } = await startTea();
+
+    await advanceTime(120_000);
+    await advanceTime(500);
+
+    expect(focusedLabels.at(-1)).toBe('Dismiss');
+  });
+
+  it('cannot reach the screen below a dialog', async () => {
+    await renderApp();
+
+    await press('Mute announcements');
+
+    expect(queryControl('Speak the time')).toBeNull();
+  });
+
+  it('visits the parts of a running card separately, in reading order', async () => {
+    await startTea();
+
+    const labels = screen.getAllByLabelText(/Tea/).map(({ props }) => props.accessibilityLabel);
+
+    expect(labels).toEqual([
+      'Tea, Ends at 12:02',
+      'Tea',
+      'Show progress of Tea, 2 minutes left, 0 seconds elapsed',
+      'Pause Tea',
+    ]);
+  });
+});
+
+describe('announcements', () => {
+  it("wait for the app's own speech", async () => {
+    const { announcements, advanceTime } = await startTea();
+
+    await advanceTime(1499);
+
+    expect(announcements).toEqual([]);
+  });
+
+  it('state each change of a run once', async () => {
+    const { announcements, advanceTime } = await startTea();
+    await advanceTime(70_000);
+
+    await pressButtons('Pause Tea', 'Resume Tea');
+    await press('Tea', 'switch');
+
+    expect(announcements).toEqual(['Tea started', 'Tea paused', 'Tea resumed', 'Tea stopped']);
+  });
+
+  it('state a validation error', async () => {
+    const { announcements } = await renderApp();
+
+    await pressButtons('Create a schedule', 'Save');
+
+    expect(announcements).toEqual(['Enter a name']);
+  });
+});
+
+describe('actions', () => {
+  it('skip the next start from a card', async () => {
+    await renderApp({ schedules: [buildEveningSchedule()] });
+
+    await performAction('Evening', 'Skip next');
+
+    expect(getLabel('Evening')).toContain('Skipped: Today');
+  });
+
+  it('move a period from its row', async () => {
+    const { announcements } = await renderApp();
+    await press('Morning routine');
+
+    await performAction('Shower', 'Move down');
+
+    expect(announcements).toEqual(['Moved to position 2 of 3']);
+  });
+
+  it.each([
+    ['increment', '1.1×'],
+    ['decrement', '0.9×'],
+  ])('%s a stepper', async (actionName, expectedText) => {
+    await renderApp();
+    await press('Settings');
+
+    await performAction('Speech rate', actionName, 'adjustable');
+
+    expect(getControl('Speech rate', 'adjustable')).toHaveAccessibilityValue({ text: expectedText });
+  });
+});
+
+describe('the magic tap', () => {
+  it('speaks the status', async () => {
+    const { speaker, advanceTime } = await startTea();
+    await advanceTime(30_000);
+
+    await applyChange(() => fireEvent(getControl('Pause Tea'), 'magicTap'));
+
+    expect(speaker.spokenTexts.at(-1)).toBe('Tea, 1 minute 30 seconds remaining');
+  });
+
+  it('dismisses a ringing alarm', async () => {
+    const { advanceTime } = await startTea();
+    await advanceTime(125_000);
+
+    await applyChange(() => fireEvent(getControl('Snooze'), 'magicTap'));
+
+    expect(queryControl('Dismiss')).toBeNull();
+  });
+});
