@@ -156,6 +156,19 @@ describe('deleting', () => {
     ]);
   });
 
+  it('cancels a run that starts during the write', async () => {
+    const { clock, device, services } = await launchApp({
+      schedules: [EVENING],
+      now: parseBerlinTime('14:59:59.900'),
+    });
+    device.storage.writeDurationMs = 200;
+
+    void services.schedules.deleteSchedule(EVENING.id);
+    await clock.advanceTime(1000);
+
+    expect(services.stores.history.getValue()).toMatchObject([{ outcome: 'cancelled' }]);
+  });
+
   it('disarms the wake-up', async () => {
     const { device, services } = await launchRunningEvening();
 

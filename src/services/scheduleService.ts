@@ -66,7 +66,8 @@ export class ScheduleService {
     if (!schedule) return;
     this.scheduler.reconcileRuns((transaction) => transaction.stopRun(schedule));
     await this.stores.schedules.remove([scheduleId]);
-    this.scheduler.reconcileRuns();
+    // Another run can have started during the write.
+    this.scheduler.reconcileRuns((transaction) => transaction.stopRun(schedule));
   }
 
   /** Starts a temporary manual schedule and returns it. It runs even if it cannot be stored. */

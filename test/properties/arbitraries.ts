@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Period, SpokenMode } from '@/models/period';
 import type { Schedule } from '@/models/schedule';

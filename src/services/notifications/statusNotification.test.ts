@@ -92,6 +92,16 @@ it('names a ringing alarm and offers Dismiss and Snooze', async () => {
   });
 });
 
+it('keeps the process running for the timing test on a device without a service', async () => {
+  const { device, services } = await launchApp({
+    prepareDevice: ({ capabilities }) => (capabilities.backgroundMode = 'audioSession'),
+  });
+
+  services.controls.startTimingTest();
+
+  expect(device.notifier.status?.hasPendingEvents).toBe(true);
+});
+
 describe('the actions', () => {
   it.each([
     [['Pause', 'Stop'], []],

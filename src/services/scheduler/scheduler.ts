@@ -56,6 +56,7 @@ export class Scheduler {
         // A planned run that the command ended needs its next start.
         this.reconcileSchedules(transaction);
       }
+      if (stores.database.isFullyRead()) transaction.removeOrphans(stores.schedules.getValue());
       this.commit(transaction, bootReference);
       this.timingTest.reconcileTest(now);
       this.storageRetry.reconcileRetry(now);
@@ -104,14 +105,12 @@ export class Scheduler {
 
   private beginTransaction(now: number): RunTransaction {
     const { device, stores } = this.dependencies;
-    const transaction = new RunTransaction(stores.runs.getValue(), {
+    return new RunTransaction(stores.runs.getValue(), {
       now,
       zone: device.clock,
       nextStarts: this.nextStartCache,
       createId: () => device.createId(),
     });
-    if (stores.database.isFullyRead()) transaction.removeOrphans(stores.schedules.getValue());
-    return transaction;
   }
 
   private reconcileSchedules(transaction: RunTransaction): void {
