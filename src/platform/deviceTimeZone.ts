@@ -2,6 +2,8 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 /** Every zone changes its offset at a multiple of 15 minutes UTC. */
 const TRANSITION_RESOLUTION_MS = 15 * MINUTE_MS;
+/** More than the days and transition instants that one reconciliation looks up. */
+const MAX_CACHED_OFFSET_COUNT = 128;
 
 /**
  * The device's UTC offsets. In Hermes, `Date` keeps the previous zone after the device's zone changes,
@@ -28,6 +30,7 @@ export class DeviceTimeZone {
 
   private getCachedOffset(epochMs: number): number {
     this.formatter ??= createFormatter();
+    if (this.offsetsByInstant.size >= MAX_CACHED_OFFSET_COUNT) this.offsetsByInstant.clear();
     const offsetMinutes = this.offsetsByInstant.get(epochMs) ?? readOffsetMinutes(this.formatter, epochMs);
     this.offsetsByInstant.set(epochMs, offsetMinutes);
     return offsetMinutes;

@@ -2,12 +2,13 @@ import type { Occurrence, Run } from '@/models/run';
 import type { Schedule } from '@/models/schedule';
 
 import { MAX_FINISH_DELAY_MS } from './advanceRun';
-import { DAY_MS, type TimeZone } from './localTime';
+import { DAY_MS, MINUTE_MS, type TimeZone } from './localTime';
 import { getNextStart, getSpanMs, listStarts } from './recurrence';
 import { getRunEndAt } from './timeline';
 
 /** Bounds the work at a launch after a long absence. */
 const MISSED_START_LOOKBACK_MS = 14 * DAY_MS;
+const DAYLIGHT_SAVING_SHIFT_MS = 60 * MINUTE_MS;
 
 export interface DueStarts {
   /** The start of the occurrence that should be running now. */
@@ -22,7 +23,14 @@ function getHandledUntil(schedule: Schedule, occurrence: Occurrence | undefined)
     return -Infinity;
   }
   // A start at exactly `endedAt` is a new occurrence.
-  return Math.max(occurrence.startedAt, occurrence.endedAt - 1);
+  const { startedAt, endedAt, outcome } = occurrence;
+  if (outcome === 'stopped') return Math.max(startedAt, endedAt - 1);
+
+  // On a 23-hour day, the next start of a 24-hour schedule falls inside its run. That occurrence is
+  // joined when the run ends, or else the schedule would be silent for a day.
+  const earliestRepeatAt =
+    startedAt + Math.ceil(getSpanMs(schedule) / DAY_MS) * DAY_MS - DAYLIGHT_SAVING_SHIFT_MS;
+  return Math.min(endedAt, earliestRepeatAt) - 1;
 }
 
 /**

@@ -159,7 +159,7 @@ export class RunTransaction {
     if (previous?.startedAt === startAt && previous.timetableVersion === schedule.timetableVersion) {
       // Switched off and on: the announcements up to the end of the previous run were spoken.
       this.joinRun(schedule, run, previous.endedAt);
-    } else if (startAt >= this.getArmedSince(schedule)) {
+    } else if (startAt >= Math.max(this.getArmedSince(schedule), previous?.endedAt ?? 0)) {
       this.applyAdvance(schedule, advanceRun(run, schedule, this.now));
     } else {
       this.joinRun(schedule, run);

@@ -146,3 +146,21 @@ describe('a once-only schedule', () => {
     expect(services.stores.schedules.getValue()).toMatchObject([{ active: false }]);
   });
 });
+
+it('keeps a daily 24-hour schedule speaking every hour after a 23-hour day', async () => {
+  const period = { durationSec: 86_400, mode: 'time', frequencySec: 3600, finishEvent: 'none' } as const;
+  const { device, clock, log } = await launchApp({
+    now: Date.parse('2027-03-28T22:30+02:00'),
+    schedules: [buildPlannedSchedule('Chime', '00:00', [period], { weekdays: EVERY_WEEKDAY })],
+  });
+  log.events = [];
+
+  await clock.advanceTime(4 * 3_600_000);
+
+  expect(listTimedSpeech(device)).toEqual([
+    '23:00:00 It is 23 hundred',
+    '00:00:00 It is midnight',
+    '01:00:00 It is 1 hundred',
+    '02:00:00 It is 2 hundred',
+  ]);
+});
