@@ -21,6 +21,8 @@ const nativeViews: NativeViews = {
   DateTimePicker: PreviewDateTimePicker,
   MagicTapView: View,
   focusView() {},
+  announceText() {},
+  setAppearance() {},
 };
 
 function Root(): ReactElement {

@@ -56,6 +56,7 @@ function LoadedApp(): ReactElement {
   const theme = THEMES[appearance === 'system' ? systemAppearance : appearance];
 
   useStateAnnouncements();
+  useEffect(() => nativeViews.setAppearance(appearance), [nativeViews, appearance]);
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => void SystemUI.setBackgroundColorAsync(theme.paper.colors.background), [theme]);
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { App } from '@/App';
 import type { DateTimePickerProps } from '@/services/device';
@@ -31,12 +31,11 @@ export async function renderApp(options?: LaunchOptions) {
   const announcements: string[] = [];
   const focusedLabels: string[] = [];
   const onCommit = jest.fn();
-  jest
-    .mocked(AccessibilityInfo.announceForAccessibility)
-    .mockImplementation((text) => announcements.push(text));
   const nativeViews = {
     DateTimePicker: FakeDateTimePicker,
     MagicTapView: View,
+    announceText: (text: string) => announcements.push(text),
+    setAppearance: jest.fn(),
     focusView: (view: object) =>
       focusedLabels.push(
         Reflect.get(view, 'props')['aria-label'] ?? Reflect.get(view, 'props').accessibilityLabel,
@@ -108,5 +107,5 @@ export function performAction(name: string, actionName: string, role: Role = 'bu
 }
 
 export function openManualTab() {
-  return press('Manual', 'tab');
+  return press('Manual', /^(tab|button)$/);
 }

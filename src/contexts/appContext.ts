@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { View, ViewProps } from 'react-native';
 
+import type { Settings } from '@/models/settings';
 import type { AppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/device';
 
@@ -14,6 +15,10 @@ export interface NativeViews {
   MagicTapView: ComponentType<ViewProps>;
   /** Moves the screen reader's focus. */
   focusView(view: FocusableView): void;
+  /** Has the screen reader speak `text` after what it is speaking. */
+  announceText(text: string): void;
+  /** Applies the appearance to the system's pickers and keyboard. */
+  setAppearance(appearance: Settings['appearance']): void;
 }
 
 export type FocusableView = Pick<
@@ -29,7 +34,7 @@ export interface AppContextValue {
 }
 
 export function createAppContext(services: AppServices, nativeViews: NativeViews): AppContextValue {
-  const screenReader = new ScreenReader(services, nativeViews.focusView);
+  const screenReader = new ScreenReader(services, nativeViews);
   return { services, nativeViews, screenReader, overlays: new Overlays(screenReader) };
 }
 

@@ -1,65 +1,73 @@
 import type { RefObject } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { findRingingAlarm } from '@/scheduling/alarms';
 import type { AppServices } from '@/services/appServices';
 
-import type { FocusableView } from './appContext';
+import type { FocusableView, NativeViews } from './appContext';
 
 /** A screen reader ignores a focus request for a view that is still appearing. */
-const FOCUS_DELAY_MS = 400;
+const OUTPUT_DELAY_MS = 400;
 
 type ViewRef = RefObject<FocusableView | null>;
 
+/**
+ * Sends focus moves and announcements to the screen reader. Those of one action are sent together, the
+ * focus first, because a focus move interrupts an announcement. Both wait for the app's own audio.
+ */
 export class ScreenReader {
   private lastPressedRef: ViewRef | null = null;
+  private pendingFocusRef: ViewRef | null = null;
   private pendingTexts: string[] = [];
-  private cancelFocusRequest: (() => void) | undefined;
+  private cancelFlush: (() => void) | undefined;
 
   constructor(
     private readonly services: AppServices,
-    private readonly focusView: (view: FocusableView) => void,
+    private readonly nativeViews: NativeViews,
   ) {}
 
-  /** Announces `text` once the app's own audio has ended. */
   announce(text: string): void {
-    this.pendingTexts.push(text);
-    if (this.pendingTexts.length === 1) void this.flushAnnouncements();
+    if (this.pendingTexts.at(-1) !== text) this.pendingTexts.push(text);
+    this.scheduleFlush();
   }
 
   /** The latest request wins, and a view that has unmounted by then is skipped. */
   requestFocus(viewRef: ViewRef | null): void {
-    this.cancelFocusRequest?.();
-    this.cancelFocusRequest = this.services.device.clock.startTimeout(() => {
-      if (viewRef?.current) this.focusView(viewRef.current);
-    }, FOCUS_DELAY_MS);
+    this.pendingFocusRef = viewRef;
+    this.scheduleFlush();
   }
 
   recordPress(viewRef: ViewRef): void {
     this.lastPressedRef = viewRef;
+    this.pendingFocusRef = null;
   }
 
   /** Returns a function that moves the focus back to the control that was pressed last. */
   saveFocus(): () => void {
     const viewRef = this.lastPressedRef;
-    return () => this.requestFocus(viewRef);
+    return () => {
+      this.lastPressedRef = viewRef;
+      this.requestFocus(viewRef);
+    };
   }
 
-  private async flushAnnouncements(): Promise<void> {
-    const { queue, device } = this.services;
-    // The change that is being announced may be about to enqueue speech.
-    await Promise.resolve();
-    while (queue.isBusy.getState()) await this.waitForQueueChange();
-    const text = this.pendingTexts.join('. ');
-    this.pendingTexts = [];
-    if (device.lifecycle.isForeground()) AccessibilityInfo.announceForAccessibility(text);
+  private scheduleFlush(): void {
+    this.cancelFlush?.();
+    this.cancelFlush = this.services.device.clock.startTimeout(() => this.flush(), OUTPUT_DELAY_MS);
   }
 
-  private waitForQueueChange(): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = this.services.queue.isBusy.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
+  private flush(): void {
+    const { queue, stores, device } = this.services;
+    const isAudioPlaying = queue.isBusy.getState();
+    // An alarm plays until it is dismissed, so the move to Dismiss cannot wait for it.
+    if (!isAudioPlaying || findRingingAlarm(stores.alarms.getValue())) {
+      if (this.pendingFocusRef?.current) this.nativeViews.focusView(this.pendingFocusRef.current);
+      this.pendingFocusRef = null;
+    }
+    if (isAudioPlaying) {
+      this.cancelFlush = queue.isBusy.subscribe(() => this.scheduleFlush());
+      return;
+    }
+    const text = this.pendingTexts.splice(0).join('. ');
+    if (text && device.lifecycle.isForeground()) this.nativeViews.announceText(text);
   }
 }

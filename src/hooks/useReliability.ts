@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAppContext, useServices } from '@/contexts/appContext';
+import { getVoiceProblem } from '@/services/audio/voices';
 import { type CheckId, listChecks, type ReliabilityCheck } from '@/services/reliability';
 
 import { useExclusiveAction } from './useAction';
@@ -19,10 +20,13 @@ interface ReliabilityReport {
 export function useReliabilityReport(): ReliabilityReport {
   const { reliability, voices } = useServices();
   const { t } = useLocalizer();
-  const describeCheck = ({ id, status }: ReliabilityCheck): string =>
-    status === 'unknown' ? t('reliability.unknown') : t(`reliability.${id}.${status}`);
+  const voiceState = useStore(voices.state);
+  const describeCheck = ({ id, status }: ReliabilityCheck): string => {
+    if (id === 'voice' && getVoiceProblem(voiceState) === 'engineFailed') return t('voice.engineFailed');
+    return status === 'unknown' ? t('reliability.unknown') : t(`reliability.${id}.${status}`);
+  };
 
-  const checks = listChecks(useStore(reliability.state), useStore(voices.state)).map((check) => ({
+  const checks = listChecks(useStore(reliability.state), voiceState).map((check) => ({
     ...check,
     description: describeCheck(check),
   }));

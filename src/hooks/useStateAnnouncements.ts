@@ -5,18 +5,10 @@ import type { Run } from '@/models/run';
 import type { Schedule } from '@/models/schedule';
 import { matchesTimetable } from '@/scheduling/runTransitions';
 import { getRunEndAt } from '@/scheduling/timeline';
-import type { VoiceState } from '@/services/audio/voices';
+import { getVoiceProblem } from '@/services/audio/voices';
 import type { Unsubscribe } from '@/services/device';
 
 type RunChange = 'started' | 'paused' | 'resumed' | 'stopped' | 'finished';
-
-export function getVoiceProblem({
-  usableVoices,
-  hasEngineFailed,
-}: VoiceState): 'missing' | 'engineFailed' | null {
-  if (usableVoices?.length === 0) return 'missing';
-  return hasEngineFailed ? 'engineFailed' : null;
-}
 
 function getRunChange(
   previous: Run | undefined,

@@ -17,7 +17,6 @@ export const SPOKEN_MODES = ['time', 'elapsed', 'remaining', 'message', 'record'
 export type SpokenMode = (typeof SPOKEN_MODES)[number];
 
 export const FINISH_EVENTS = ['none', 'phrase', 'record', 'alarm'] as const;
-export type FinishEvent = (typeof FINISH_EVENTS)[number];
 
 const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH, 'messageTooLong');
 const soundReferenceSchema = z.nullable(idSchema);

@@ -50,7 +50,7 @@ export const occurrenceSchema = z.object({
 export type Occurrence = z.infer<typeof occurrenceSchema>;
 
 /** "Test with the screen off": one announcement whose delay is measured. */
-export const timingTestSchema = z.object({
+const timingTestSchema = z.object({
   dueAt: epochMsSchema,
   status: z.enum(['armed', 'enqueued', 'spoken', 'failed']),
   /** Set when `status` is "spoken". */
@@ -60,7 +60,7 @@ export const timingTestSchema = z.object({
 export type TimingTest = z.infer<typeof timingTestSchema>;
 
 /** Within one `bootCount`, `bootedAt` changes only when the wall clock is set. */
-export const bootReferenceSchema = z.object({
+const bootReferenceSchema = z.object({
   bootCount: z.int(),
   /** Wall time minus elapsed real time. */
   bootedAt: z.number(),

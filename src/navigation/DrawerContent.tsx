@@ -43,6 +43,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   return (
     <View
       role="navigation"
+      collapsable={false}
       aria-hidden={!isVisible}
       onAccessibilityEscape={() => navigation.closeDrawer()}
       style={styles.fill}

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/controls/Icon';
 import { Text } from '@/components/controls/Text';
@@ -17,6 +17,9 @@ import type { TabParamList } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+/** React Native gives the role "tab" no trait on iOS. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 const TABS = [
   { name: 'Planned', labelKey: 'navigation.planned', icon: 'calendar-clock', component: PlannedScreen },
   { name: 'Manual', labelKey: 'navigation.manual', icon: 'timer-play-outline', component: ManualScreen },
@@ -30,6 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
       <LastAnnouncement />
       <View
         role="tablist"
+        collapsable={false}
         style={[
           styles.bar,
           {
@@ -44,7 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

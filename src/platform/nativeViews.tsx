@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   AccessibilityInfo,
+  Appearance,
   type HostInstance,
   NativeComponentRegistry,
   Platform,
@@ -30,4 +31,7 @@ export const nativeViews: NativeViews = {
   DateTimePicker,
   MagicTapView: Platform.OS === 'ios' ? IosMagicTapView : View,
   focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus'),
+  announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -9,7 +9,7 @@ import { TimeNumeral } from '@/components/controls/TimeNumeral';
 import { Touchable } from '@/components/controls/Touchable';
 import { ModalLayer } from '@/components/dialogs/ModalLayer';
 import { Gradient } from '@/components/layouts/Gradient';
-import { screenStyles } from '@/components/layouts/Screen';
+import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { useAppContext } from '@/contexts/appContext';
 import { useLocalTime, useSecondsUntil } from '@/hooks/useClock';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
@@ -57,8 +57,8 @@ function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarm
     <ModalLayer label={title} initialFocusRef={dismissRef} onRequestClose={onSnooze}>
       <View style={styles.background}>
         <Gradient colors={ALARM_COLORS.gradient} />
-        <SafeAreaView style={[screenStyles.fill, isLandscape && styles.landscape]}>
-          <ScrollView tabIndex={0} style={screenStyles.fill} contentContainerStyle={styles.details}>
+        <SafeAreaView style={[layoutStyles.fill, isLandscape && styles.landscape]}>
+          <ScrollView tabIndex={0} style={layoutStyles.fill} contentContainerStyle={styles.details}>
             {height / fontScale >= MIN_HEIGHT_FOR_ICON && (
               <View style={[styles.halo, styles.icon]}>
                 <View style={styles.halo}>
@@ -79,7 +79,7 @@ function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarm
             {waitingCount > 0 && <AlarmText>{t('alarm.waitingCount', { count: waitingCount })}</AlarmText>}
             <TimeoutText timeoutAt={alarm.timeoutAt ?? alarm.dueAt} />
           </ScrollView>
-          <View style={[screenStyles.content, isLandscape && styles.landscapeButtons]}>
+          <View style={[layoutStyles.content, isLandscape && styles.landscapeButtons]}>
             <Touchable
               viewRef={dismissRef}
               label={t('actions.dismiss')}

@@ -44,27 +44,25 @@ export function ClockScreen(): ReactElement {
   };
 
   return (
-    // The digits are the screen reader's target. This extends the tap area to the whole screen.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={speakTime}
-      style={[styles.fill, { backgroundColor: gradient[0] }]}
-    >
+    <View style={[styles.fill, { backgroundColor: gradient[0] }]}>
       {isFocused && <StatusBar hidden />}
       <Gradient colors={gradient} />
+      {/* The digits are the screen reader's target. This extends the tap area to the whole screen. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={speakTime} style={StyleSheet.absoluteFill} />
       <SafeAreaView style={[styles.fill, styles.content]}>
         <View style={styles.header}>
           <IconButton icon="close" iconColor={color} label={t('actions.close')} onPress={goBack} />
-          <Text
-            role="heading"
-            variant="titleMedium"
-            maxFontSizeMultiplier={1.5}
-            isCentered
-            style={[styles.fill, { color }]}
-          >
-            {formatter.formatDate(date, 'longDate')}
-          </Text>
+          <View style={styles.date}>
+            <Text
+              role="heading"
+              variant="titleMedium"
+              maxFontSizeMultiplier={1.5}
+              isCentered
+              style={{ color }}
+            >
+              {formatter.formatDate(date, 'longDate')}
+            </Text>
+          </View>
           <IconButton
             icon="palette-outline"
             iconColor={color}
@@ -82,13 +80,14 @@ export function ClockScreen(): ReactElement {
         </Touchable>
         <ClockRuns color={color} />
       </SafeAreaView>
-    </Pressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { padding: 12 },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  content: { padding: 12, pointerEvents: 'box-none' },
+  date: { flex: 1, pointerEvents: 'none' },
+  header: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   digits: { flex: 1, borderRadius: 24 },
 });

@@ -6,7 +6,8 @@ import { AppBarAction } from '@/components/layouts/AppBar';
 import { Card, HeadlineCard } from '@/components/layouts/Card';
 import { EmptyState } from '@/components/layouts/EmptyState';
 import { SectionHeading } from '@/components/layouts/Heading';
-import { Screen, screenStyles } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { HistoryRow } from '@/components/lists/HistoryRow';
 import { VirtualList } from '@/components/lists/VirtualList';
 import { useAppContext, useServices } from '@/contexts/appContext';
@@ -61,7 +62,7 @@ export function HistoryScreen(): ReactElement {
     const newerEntry = entries[index - 1];
     const date = getEndDate(item);
     return (
-      <View style={screenStyles.column}>
+      <View style={layoutStyles.column}>
         {(!newerEntry || getEndDate(newerEntry) !== date) && (
           <SectionHeading title={formatter.formatPastDay(date, today)} />
         )}

@@ -7,7 +7,8 @@ import { Button, RoundButton } from '@/components/controls/Button';
 import { FormActions } from '@/components/forms/FormActions';
 import { TextField } from '@/components/forms/TextField';
 import { EmptyState } from '@/components/layouts/EmptyState';
-import { screenStyles, ScrollScreen } from '@/components/layouts/Screen';
+import { ScrollScreen } from '@/components/layouts/Screen';
+import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { RecordingMeter } from '@/components/sounds/RecordingMeter';
 import { useSoundNameForm } from '@/components/sounds/useSoundNameForm';
 import { useAppContext } from '@/contexts/appContext';
@@ -74,7 +75,7 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
       ) : (
         <>
           <RecordingMeter startedAt={startedAt} recordedDurationMs={recording?.durationMs} />
-          <View style={screenStyles.roundButtonRow}>
+          <View style={layoutStyles.roundButtonRow}>
             <RoundButton
               icon="restore"
               label={t('recorder.redo')}

@@ -119,7 +119,9 @@ export function ScheduleEditorScreen({
       {source.type === 'blank' && !formState.isDirty && (
         <TemplateButton
           kind={source.kind}
-          onSelect={(templateId) => form.reset(createDraft({ type: 'template', templateId }, services))}
+          onSelect={(templateId) =>
+            form.reset(createDraft({ type: 'template', templateId }, services), { keepDefaultValues: true })
+          }
         />
       )}
     </ScrollScreen>

@@ -6,7 +6,8 @@ import { StorageBanners } from '@/components/banners/StorageBanners';
 import { Caption } from '@/components/controls/Text';
 import { EmptyState } from '@/components/layouts/EmptyState';
 import { SectionHeading } from '@/components/layouts/Heading';
-import { Screen, screenStyles } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { VirtualList } from '@/components/lists/VirtualList';
 import { SoundCard } from '@/components/sounds/SoundCard';
 import { SoundCreationButtons } from '@/components/sounds/SoundCreationButtons';
@@ -62,7 +63,7 @@ export function SoundsScreen(): ReactElement {
           </>
         }
         renderItem={({ item: { id, sound, heading } }) => (
-          <View style={screenStyles.column}>
+          <View style={layoutStyles.column}>
             {heading && <SectionHeading title={heading} />}
             <SoundCard
               sound={sound}

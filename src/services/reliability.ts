@@ -28,13 +28,16 @@ function createCheck(id: CheckId, isOk: boolean | null): ReliabilityCheck {
 }
 
 /** Returns the checks that apply on this device. */
-export function listChecks(system: SystemState, { usableVoices }: VoiceState): ReliabilityCheck[] {
+export function listChecks(
+  system: SystemState,
+  { usableVoices, hasEngineFailed }: VoiceState,
+): ReliabilityCheck[] {
   const { notificationPermission, canScheduleExactAlarms, batteryUsage, volume } = system;
   return [
     createCheck('notifications', notificationPermission && notificationPermission === 'granted'),
     ...(canScheduleExactAlarms === null ? [] : [createCheck('exactAlarms', canScheduleExactAlarms)]),
     ...(batteryUsage === null ? [] : [createCheck('battery', batteryUsage !== 'restricted')]),
-    createCheck('voice', usableVoices && usableVoices.length > 0),
+    createCheck('voice', !hasEngineFailed && usableVoices && usableVoices.length > 0),
     createCheck('volume', volume === null ? null : volume > 0),
   ];
 }

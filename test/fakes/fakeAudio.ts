@@ -20,7 +20,7 @@ import type { EventLog } from './eventLog';
 import { createSoundBytes, type FakeFileStore } from './fakeFiles';
 
 /** "hanging" never calls back, as a stalled engine or a player without audio focus does. */
-export type FakeAudioState = 'ready' | 'failing' | 'hanging';
+type FakeAudioState = 'ready' | 'failing' | 'hanging';
 
 /** Audio that lasts for a duration on the virtual clock, or until it is stopped. */
 class FakeOutput {

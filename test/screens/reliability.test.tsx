@@ -173,6 +173,12 @@ describe('"Test with the screen off"', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
+  it('counts an engine failure as a problem', async () => {
+    await runTest(({ speaker }) => (speaker.state = 'failing'));
+
+    expect(screen.getByText('1 thing needs your attention')).toBeVisible();
+  });
+
   it('reports an engine failure', async () => {
     await runTest(({ speaker }) => (speaker.state = 'failing'));
 

@@ -63,6 +63,15 @@ describe('focus', () => {
     expect(focusedLabels.at(-1)).toBe('Dismiss');
   });
 
+  it('returns to the menu button after a dialog that its menu opened', async () => {
+    const { focusedLabels, advanceTime } = await renderApp({ schedules: [buildEveningSchedule()] });
+
+    await pressButtons('Options for Evening', 'Delete', 'Cancel');
+    await advanceTime(500);
+
+    expect(focusedLabels).toEqual(['Options for Evening']);
+  });
+
   it('cannot reach the screen below a dialog', async () => {
     await renderApp();
 
@@ -100,14 +109,16 @@ describe('announcements', () => {
 
     await pressButtons('Pause Tea', 'Resume Tea');
     await press('Tea', 'switch');
+    await advanceTime(500);
 
     expect(announcements).toEqual(['Tea started', 'Tea paused', 'Tea resumed', 'Tea stopped']);
   });
 
   it('state a validation error', async () => {
-    const { announcements } = await renderApp();
+    const { announcements, advanceTime } = await renderApp();
 
     await pressButtons('Create a schedule', 'Save');
+    await advanceTime(500);
 
     expect(announcements).toEqual(['Enter a name']);
   });
@@ -123,10 +134,11 @@ describe('actions', () => {
   });
 
   it('move a period from its row', async () => {
-    const { announcements } = await renderApp();
+    const { announcements, advanceTime } = await renderApp();
     await press('Morning routine');
 
     await performAction('Shower', 'Move down');
+    await advanceTime(500);
 
     expect(announcements).toEqual(['Moved to position 2 of 3']);
   });

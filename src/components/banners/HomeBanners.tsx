@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useAppContext, useServices } from '@/contexts/appContext';
+import { useAppContext } from '@/contexts/appContext';
 import { useClockValue } from '@/hooks/useClock';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MINUTE_MS } from '@/scheduling/localTime';
@@ -32,16 +32,20 @@ export function MuteBanner(): ReactElement | null {
 }
 
 function SnoozeBanners(): ReactElement[] {
-  const { stores, controls } = useServices();
+  const { services, screenReader } = useAppContext();
   const { t, formatter } = useLocalizer();
-  return useStore(stores.alarms.state)
+  const dismissAlarm = (alarmId: string, name: string): void => {
+    services.controls.dismissAlarm(alarmId);
+    screenReader.announce(t('status.stopped', { name }));
+  };
+  return useStore(services.stores.alarms.state)
     .filter((alarm) => alarm.state === 'snoozed')
     .map(({ id, scheduleName, dueAt }) => (
       <Banner
         key={id}
         infoIcon="alarm-snooze"
         message={t('alarm.snoozedUntil', { name: scheduleName, time: formatter.formatInstant(dueAt) })}
-        actions={[{ label: t('actions.dismiss'), onPress: () => controls.dismissAlarm(id) }]}
+        actions={[{ label: t('actions.dismiss'), onPress: () => dismissAlarm(id, scheduleName) }]}
       />
     ));
 }

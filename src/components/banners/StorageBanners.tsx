@@ -17,10 +17,6 @@ export function StorageBanners(): ReactElement {
   const hasUnsavedAlarms = useStore(stores.alarms.hasUnsavedChanges);
   const hasUnsavedHistory = useStore(stores.history.hasUnsavedChanges);
 
-  const retryStorage = async (): Promise<void> => {
-    await stores.retry();
-    scheduler.refresh();
-  };
   const resetStorage = async (): Promise<void> => {
     const confirmation = {
       title: t('storage.resetTitle'),
@@ -30,9 +26,9 @@ export function StorageBanners(): ReactElement {
     };
     if (!(await overlays.requestConfirmation(confirmation))) return;
     await stores.database.resetUnreadableKeys();
-    await retryStorage();
+    await scheduler.retryStorage();
   };
-  const retryAction = { label: t('actions.retry'), onPress: () => runAction(retryStorage) };
+  const retryAction = { label: t('actions.retry'), onPress: () => runAction(() => scheduler.retryStorage()) };
   const hasProtectedKeys = unreadableKeys.length + newerFormatKeys.length > 0;
 
   return (

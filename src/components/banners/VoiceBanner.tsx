@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/appContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useResolveCheck } from '@/hooks/useReliability';
-import { getVoiceProblem } from '@/hooks/useStateAnnouncements';
+import { getVoiceProblem } from '@/services/audio/voices';
 
 import { Banner } from './Banner';
 

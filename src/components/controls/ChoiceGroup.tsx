@@ -31,6 +31,7 @@ export function ChoiceGroup<Value extends string | number>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       style={isSegmented ? [styles.segments, { borderColor: palette.outline }] : styles.chips}
     >

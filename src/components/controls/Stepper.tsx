@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { RowContent, rowStyles } from '../lists/ListRow';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
+
+const MIN_VALUE_WIDTH = 160;
 
 interface StepperProps {
   icon: IconName;
@@ -29,6 +32,9 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useLocalizer();
+  const { fontScale } = useLayout();
+  const increaseLabel = t('fields.increase', { name: label });
+  const decreaseLabel = t('fields.decrease', { name: label });
   const changeBy = (step: number): void => {
     if (value + step >= minimum && value + step <= maximum) onChange(value + step);
   };
@@ -43,9 +49,12 @@ export function Stepper({
         aria-valuemax={maximum}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={[
+          { name: 'increment', label: increaseLabel },
+          { name: 'decrement', label: decreaseLabel },
+        ]}
         onAccessibilityAction={({ nativeEvent }) => changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        style={[rowStyles.row, styles.value]}
+        style={[rowStyles.row, styles.value, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}
       >
         <RowContent icon={icon} title={label} description={valueText} />
       </View>
@@ -53,14 +62,14 @@ export function Stepper({
         <IconButton
           icon="minus"
           mode="tonal"
-          label={t('fields.decrease', { name: label })}
+          label={decreaseLabel}
           disabled={value <= minimum}
           onPress={() => changeBy(-1)}
         />
         <IconButton
           icon="plus"
           mode="tonal"
-          label={t('fields.increase', { name: label })}
+          label={increaseLabel}
           disabled={value >= maximum}
           onPress={() => changeBy(1)}
         />

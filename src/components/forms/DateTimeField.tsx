@@ -5,7 +5,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import type { DateTimePickerProps } from '@/services/device';
 
 import { SelectField } from './SelectField';
-import type { FieldProps } from './useFieldFocus';
+import type { FieldProps } from './fieldProps';
 
 interface DateTimeDialogProps extends Pick<DateTimePickerProps, 'mode' | 'title' | 'value' | 'onConfirm'> {
   confirmLabel?: string;

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { usePalette } from '@/theme/theme';
 
 import { Button } from '../controls/Button';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 
 /** Cancel and Save, as the footer of an editor screen. */
 export function FormActions({ onSave }: { onSave(): void }): ReactElement {
@@ -26,9 +26,11 @@ export function FormActions({ onSave }: { onSave(): void }): ReactElement {
         },
       ]}
     >
-      <View style={[screenStyles.content, screenStyles.buttonRow, styles.buttons]}>
-        <Button mode="outlined" label={t('actions.cancel')} onPress={goBack} style={styles.button} />
-        <Button label={t('actions.save')} onPress={onSave} style={styles.button} />
+      <View style={[layoutStyles.content, styles.buttons]}>
+        <View style={layoutStyles.buttonRow}>
+          <Button mode="outlined" label={t('actions.cancel')} onPress={goBack} style={styles.button} />
+          <Button label={t('actions.save')} onPress={onSave} style={styles.button} />
+        </View>
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ import { carrySeconds, type DurationInput, type IntervalInput } from './numberIn
 import { FieldError } from './Outline';
 import { OptionField } from './SelectField';
 import { TextField } from './TextField';
-import type { FieldProps } from './useFieldFocus';
+import type { FieldProps } from './fieldProps';
 
 export function DurationField({ value, onChange, error, focusRef }: FieldProps<DurationInput>): ReactElement {
   const { t } = useLocalizer();

@@ -54,12 +54,19 @@ export function FormSection({ title, children }: { title: string; children: Reac
 
 interface FieldOutlineProps extends Pick<OutlineProps, 'style' | 'children'> {
   label: string;
+  /** Exposes the legend to screen readers, so that the control can refer to it. */
+  labelId?: string;
   isInvalid: boolean;
   isFocused?: boolean;
 }
 
-/** The control inside carries `label` for screen readers. */
-export function FieldOutline({ label, isInvalid, isFocused, ...props }: FieldOutlineProps): ReactElement {
+export function FieldOutline({
+  label,
+  labelId,
+  isInvalid,
+  isFocused,
+  ...props
+}: FieldOutlineProps): ReactElement {
   const focusColor = isFocused ? 'primaryText' : undefined;
   const color = isInvalid ? 'error' : focusColor;
   return (
@@ -67,7 +74,12 @@ export function FieldOutline({ label, isInvalid, isFocused, ...props }: FieldOut
       color={color ?? 'outline'}
       isEmphasized={color !== undefined}
       legend={
-        <Text aria-hidden variant="bodyMedium" color={color ?? 'onSurfaceVariant'}>
+        <Text
+          nativeID={labelId}
+          aria-hidden={!labelId}
+          variant="bodyMedium"
+          color={color ?? 'onSurfaceVariant'}
+        >
           {label}
         </Text>
       }

@@ -9,7 +9,8 @@ import { Caption, Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { getSelectedLabel, OptionDialog, type OptionProps } from '../dialogs/OptionDialog';
 import { FieldError, FieldOutline } from './Outline';
-import { type FieldProps, useFieldFocus } from './useFieldFocus';
+import { useFieldFocus } from './useFieldFocus';
+import type { FieldProps } from './fieldProps';
 
 interface SelectFieldProps extends Pick<FieldProps<unknown>, 'error' | 'focusRef'> {
   label: string;

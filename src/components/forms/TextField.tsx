@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
+import { useLocalizer } from '@/hooks/useLocalizer';
 import { FONTS, MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
 
 import { Caption } from '../controls/Text';
 import { FieldError, FieldOutline } from './Outline';
-import { type FieldProps, useFieldFocus } from './useFieldFocus';
+import { useFieldFocus } from './useFieldFocus';
+import type { FieldProps } from './fieldProps';
 
 interface TextFieldProps extends FieldProps<string> {
   label: string;
@@ -31,14 +33,18 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const inputRef = useFieldFocus<TextInput>(focusRef);
+  const labelId = useId();
+  const { t } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={style}>
-      <FieldOutline label={label} isInvalid={error !== undefined} isFocused={isFocused}>
+      <FieldOutline label={label} labelId={labelId} isInvalid={error !== undefined} isFocused={isFocused}>
         <TextInput
           ref={inputRef}
           aria-label={label}
+          // TalkBack reads aria-label only while the field is empty.
+          aria-labelledby={labelId}
           accessibilityHint={error ?? hint}
           value={value}
           onChangeText={onChange}
@@ -48,6 +54,8 @@ export function TextField({
             onBlur?.();
           }}
           inputMode={type === 'number' ? 'numeric' : 'text'}
+          // The iOS number pad has no key that closes it.
+          inputAccessoryViewButtonLabel={type === 'number' ? t('actions.ok') : undefined}
           selectTextOnFocus={type === 'number'}
           multiline={type === 'paragraph'}
           cursorColor={palette.primary}

@@ -1,15 +1,9 @@
-import { type Ref, type RefObject, use, useImperativeHandle, useRef } from 'react';
+import { type RefObject, use, useImperativeHandle, useRef } from 'react';
 
 import { type FocusableView, useAppContext } from '@/contexts/appContext';
 import { ScrollContext } from '@/contexts/scrollContext';
 
-/** What every form field accepts. `focusRef` lets the form move to the field when it is invalid. */
-export interface FieldProps<Value> {
-  value: Value;
-  onChange(value: Value): void;
-  error?: string;
-  focusRef?: Ref<{ focus(): void }>;
-}
+import type { FieldProps } from './fieldProps';
 
 /** Returns the ref for a field's control. Focusing the field scrolls to it, and moves the screen reader there. */
 export function useFieldFocus<Control extends FocusableView>(

@@ -17,9 +17,9 @@ import { useAppContext } from '@/contexts/appContext';
 import { useExclusiveAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
-import type { FieldProps } from './useFieldFocus';
+import type { FieldProps } from './fieldProps';
 
-export interface FieldIssue {
+interface FieldIssue {
   /** The first element names the form field. */
   path: PropertyKey[];
   /** A key in the `validation` section of the catalogs. */

@@ -5,9 +5,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRunTime } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useScheduleActions } from '@/hooks/useScheduleActions';
 import { joinDetails } from '@/i18n/formatter';
-import type { Schedule } from '@/models/schedule';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { usePalette } from '@/theme/theme';
 
@@ -17,31 +15,6 @@ import { Caption, Text } from '../controls/Text';
 import { type Command, Touchable } from '../controls/Touchable';
 import { PeriodTimeline } from '../run/PeriodTimeline';
 import { describeProgress } from '../run/runText';
-
-/** Returns Edit, Duplicate and Delete. */
-export function useScheduleCommands(schedule: Schedule): [Command, Command, Command] {
-  const { t } = useLocalizer();
-  const { openEditor, deleteSchedule } = useScheduleActions();
-  const scheduleId = schedule.id;
-  return [
-    {
-      icon: 'pencil-outline',
-      label: t('actions.edit'),
-      onPress: () => openEditor({ type: 'saved', scheduleId }),
-    },
-    {
-      icon: 'content-copy',
-      label: t('actions.duplicate'),
-      onPress: () => openEditor({ type: 'duplicate', scheduleId }),
-    },
-    {
-      icon: 'trash-can-outline',
-      label: t('actions.delete'),
-      isDestructive: true,
-      onPress: () => deleteSchedule(schedule),
-    },
-  ];
-}
 
 export interface CardContent {
   numeral?: { digits: string; suffix?: string; caption: string; minWidth: number };

@@ -16,7 +16,8 @@ import type { Command } from '../controls/Touchable';
 import { MenuButton } from '../dialogs/MenuButton';
 import { Card } from '../layouts/Card';
 import { describeRun } from '../run/runText';
-import { type CardContent, CardProgress, cardStyles, CardSummary, useScheduleCommands } from './CardParts';
+import { type CardContent, CardProgress, cardStyles, CardSummary } from './CardParts';
+import { useScheduleCommands } from './useScheduleCommands';
 
 function getDurationNumeral(durationSec: number, { t }: Localizer): { digits: string; caption: string } {
   if (durationSec < 60) return { digits: String(durationSec), caption: t('units.secondSymbol') };

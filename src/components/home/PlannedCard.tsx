@@ -19,7 +19,8 @@ import type { Command } from '../controls/Touchable';
 import { MenuButton } from '../dialogs/MenuButton';
 import { Card } from '../layouts/Card';
 import { describeRun } from '../run/runText';
-import { CardProgress, cardStyles, CardSummary, useScheduleCommands } from './CardParts';
+import { CardProgress, cardStyles, CardSummary } from './CardParts';
+import { useScheduleCommands } from './useScheduleCommands';
 
 export function PlannedCard({ schedule }: { schedule: Schedule }): ReactElement {
   const { services, screenReader } = useAppContext();

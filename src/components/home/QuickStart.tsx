@@ -12,7 +12,7 @@ import { Button } from '../controls/Button';
 import { Dialog } from '../dialogs/Dialog';
 import { DateTimeDialog } from '../forms/DateTimeField';
 import { SectionHeading } from '../layouts/Heading';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 import { DurationTimerForm, SinceTimerForm } from './QuickTimerForms';
 
 const PRESET_DURATIONS_SEC = [60, 300, 600];
@@ -81,7 +81,7 @@ export function QuickStart(): ReactElement {
   return (
     <>
       <SectionHeading title={t('quickStart.title')} />
-      <View style={screenStyles.buttonRow}>
+      <View style={layoutStyles.buttonRow}>
         {PRESET_DURATIONS_SEC.map((durationSec) => (
           <PresetButton key={durationSec} durationSec={durationSec} onStart={startTimer} />
         ))}
@@ -93,7 +93,7 @@ export function QuickStart(): ReactElement {
           style={styles.button}
         />
       </View>
-      <View style={screenStyles.buttonRow}>
+      <View style={layoutStyles.buttonRow}>
         <Button
           mode="outlined"
           icon="clock-end"

@@ -12,7 +12,7 @@ import { GUTTER } from '@/theme/theme';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../layouts/EmptyState';
 import { SectionHeading } from '../layouts/Heading';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 import { RowGroup } from '../lists/ListRow';
 import { TemplateRow } from '../lists/TemplateRow';
 import { VirtualList } from '../lists/VirtualList';
@@ -77,8 +77,14 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
   const isEmpty = schedules.length === 0;
 
   return (
-    <View style={screenStyles.fill}>
-      {/* It precedes the list, so that a screen reader reaches it without passing every card. */}
+    <View style={layoutStyles.fill}>
+      <VirtualList
+        items={schedules}
+        renderItem={renderCard}
+        header={header}
+        footer={isEmpty && <EmptyList kind={kind} />}
+        bottomPadding={isEmpty ? GUTTER : BOTTOM_PADDING}
+      />
       {!isEmpty && (
         <Button
           icon="plus"
@@ -88,13 +94,6 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
           style={styles.newButton}
         />
       )}
-      <VirtualList
-        items={schedules}
-        renderItem={renderCard}
-        header={header}
-        footer={isEmpty && <EmptyList kind={kind} />}
-        bottomPadding={isEmpty ? GUTTER : BOTTOM_PADDING}
-      />
     </View>
   );
 }
@@ -104,7 +103,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: GUTTER,
     bottom: GUTTER,
-    zIndex: 1,
+
     minHeight: 56,
     paddingHorizontal: 20,
     borderRadius: 16,

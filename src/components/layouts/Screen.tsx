@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FocusableView } from '@/contexts/appContext';
 import { ScrollContext } from '@/contexts/scrollContext';
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/theme';
+import { GUTTER } from '@/theme/theme';
 
 import { AppBar, type AppBarProps } from './AppBar';
+import { layoutStyles } from './layoutStyles';
 
 /** Space above a field that is scrolled into view, so that its label shows too. */
 const SCROLL_MARGIN = 56;
@@ -18,7 +19,7 @@ interface ScreenProps extends AppBarProps {
 /** An app bar above content that scrolls by itself, such as a list. */
 export function Screen({ children, ...appBarProps }: ScreenProps): ReactElement {
   return (
-    <View style={screenStyles.fill}>
+    <View style={layoutStyles.fill}>
       <AppBar {...appBarProps} />
       {children}
     </View>
@@ -42,13 +43,13 @@ export function ScrollScreen({
   }, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={screenStyles.fill}>
+    <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
       <AppBar {...appBarProps} />
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
           ref={contentRef}
           collapsable={false}
-          style={[screenStyles.content, !footer && { paddingBottom: GUTTER + insets.bottom }]}
+          style={[layoutStyles.content, !footer && { paddingBottom: GUTTER + insets.bottom }]}
         >
           <ScrollContext value={scrollToView}>{children}</ScrollContext>
         </View>
@@ -57,19 +58,3 @@ export function ScrollScreen({
     </KeyboardAvoidingView>
   );
 }
-
-export const screenStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: 12, padding: GUTTER },
-  column: { gap: 12 },
-  /** Its children take `grow`, and wrap when their text does not fit. */
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  grow: { flexGrow: 1 },
-  roundButtonRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-evenly',
-    gap: 4,
-  },
-});

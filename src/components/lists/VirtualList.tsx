@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/theme';
 
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 
 /** Reanimated skips it under the system's reduced motion setting. */
 export const ROW_TRANSITION = LinearTransition.duration(200);
@@ -38,10 +38,10 @@ export function VirtualList<Item extends { id: string }>({
       itemLayoutAnimation={ROW_TRANSITION}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={screenStyles.column}
-      ListFooterComponent={<View style={screenStyles.column}>{footer}</View>}
+      ListHeaderComponentStyle={layoutStyles.column}
+      ListFooterComponent={<View style={layoutStyles.column}>{footer}</View>}
       contentContainerStyle={[
-        screenStyles.content,
+        layoutStyles.content,
         styles.content,
         { paddingBottom: bottomPadding ?? GUTTER + insets.bottom },
       ]}

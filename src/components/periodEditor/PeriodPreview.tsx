@@ -12,7 +12,7 @@ import { usePalette } from '@/theme/theme';
 
 import { Button } from '../controls/Button';
 import { Caption, Text } from '../controls/Text';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 import { type PeriodFormProps, toPeriod } from './periodForm';
 
 /** Shows and plays a sample announcement of the period as it is being edited. */
@@ -53,7 +53,7 @@ export function PeriodPreview({ form, draft }: PeriodFormProps): ReactElement {
         </Caption>
       )}
       <View style={[styles.preview, { backgroundColor: palette.activeSurface }]}>
-        <Text style={screenStyles.grow}>{t('formats.quote', { text: text || '…' })}</Text>
+        <Text style={layoutStyles.grow}>{t('formats.quote', { text: text || '…' })}</Text>
         <Button
           icon={playingId ? 'stop' : 'play'}
           label={t(playingId ? 'actions.stop' : 'periodEditor.preview')}

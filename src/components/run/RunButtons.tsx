@@ -7,14 +7,17 @@ import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { canExtendPeriod } from '@/scheduling/runTransitions';
+import { getNextPosition } from '@/scheduling/timeline';
 
 import { Button, RoundButton } from '../controls/Button';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
+import { describePosition } from './runText';
 
 export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
   const { services, screenReader } = useAppContext();
   const { controls, audio } = services;
-  const { t, formatter } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatter } = localizer;
   const goBack = useGoBack();
   const guardDoubleTap = useDoubleTapGuard();
   const isPaused = run.state === 'paused';
@@ -22,6 +25,12 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
   const handleExtend = (): void => {
     controls.extendPeriod(schedule.id);
     screenReader.announce(t('status.minuteAdded'));
+  };
+  const handleSkip = (): void => {
+    const position = getNextPosition(run, schedule);
+    controls.skipPeriod(schedule.id);
+    if (position)
+      screenReader.announce(describePosition({ run: { ...run, ...position }, schedule }, localizer, 'words'));
   };
   const handleStop = (): void => {
     controls.stopRun(schedule.id);
@@ -31,7 +40,7 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
   return (
     <>
       {schedule.kind === 'manual' && (
-        <View style={screenStyles.roundButtonRow}>
+        <View style={layoutStyles.roundButtonRow}>
           <RoundButton
             icon="plus"
             text={formatter.formatDuration(60)}
@@ -45,20 +54,16 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
             label={t(isPaused ? 'actions.resume' : 'actions.pause')}
             onPress={() => (isPaused ? controls.resumeRun(schedule.id) : controls.pauseRun(schedule.id))}
           />
-          <RoundButton
-            icon="skip-next"
-            label={t('run.skip')}
-            onPress={() => guardDoubleTap(() => controls.skipPeriod(schedule.id))}
-          />
+          <RoundButton icon="skip-next" label={t('run.skip')} onPress={() => guardDoubleTap(handleSkip)} />
         </View>
       )}
-      <View style={screenStyles.buttonRow}>
+      <View style={layoutStyles.buttonRow}>
         <Button
           mode={schedule.kind === 'manual' ? 'tonal' : 'filled'}
           icon="account-voice"
           label={t('run.speakStatus')}
           onPress={() => audio.speakStatus(schedule.id)}
-          style={screenStyles.grow}
+          style={layoutStyles.grow}
         />
         <Button
           mode="outlined"
@@ -66,7 +71,7 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
           icon="stop"
           label={t('actions.stop')}
           onPress={handleStop}
-          style={screenStyles.grow}
+          style={layoutStyles.grow}
         />
       </View>
     </>

@@ -8,7 +8,8 @@ import { MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { FieldError } from '../forms/Outline';
-import { type FieldProps, useFieldFocus } from '../forms/useFieldFocus';
+import { useFieldFocus } from '../forms/useFieldFocus';
+import type { FieldProps } from '../forms/fieldProps';
 
 export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<number[]>): ReactElement {
   const { formatter } = useLocalizer();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppContext } from '@/contexts/appContext';
@@ -19,11 +19,16 @@ function Countdown({ dueAt }: { dueAt: number }): ReactElement {
 }
 
 function Result({ delayMs }: { delayMs: number | null }): ReactElement {
+  const { screenReader } = useAppContext();
   const { t, formatter } = useLocalizer();
-  if (delayMs === null) return <Banner message={t('reliability.test.failed')} />;
-  const delay = formatter.formatQuantity(formatter.formatDecimal(delayMs / SECOND_MS), 'second');
-  if (delayMs > ON_TIME_TOLERANCE_MS) return <Banner message={t('reliability.test.late', { delay })} />;
-  return <Banner infoIcon="check-circle-outline" message={t('reliability.test.onTime', { delay })} />;
+  const isOnTime = delayMs !== null && delayMs <= ON_TIME_TOLERANCE_MS;
+  let message = t('reliability.test.failed');
+  if (delayMs !== null) {
+    const delay = formatter.formatQuantity(formatter.formatDecimal(delayMs / SECOND_MS), 'second');
+    message = t(isOnTime ? 'reliability.test.onTime' : 'reliability.test.late', { delay });
+  }
+  useEffect(() => screenReader.announce(message), [screenReader, message]);
+  return <Banner infoIcon={isOnTime ? 'check-circle-outline' : undefined} message={message} />;
 }
 
 export function TimingTest(): ReactElement {

@@ -6,9 +6,8 @@ import { useServices } from '@/contexts/appContext';
 import { ScrollContext } from '@/contexts/scrollContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSetting } from '@/hooks/useSetting';
-import { getVoiceProblem } from '@/hooks/useStateAnnouncements';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@/models/limits';
-import { matchesRegion, selectVoice } from '@/services/audio/voices';
+import { getVoiceProblem, matchesRegion, selectVoice } from '@/services/audio/voices';
 import type { SpeechEngine } from '@/services/device';
 
 import { Banner } from '../banners/Banner';
@@ -16,7 +15,7 @@ import { VoiceBanner } from '../banners/VoiceBanner';
 import { Button } from '../controls/Button';
 import { Stepper } from '../controls/Stepper';
 import { SectionHeading } from '../layouts/Heading';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 import { RowGroup } from '../lists/ListRow';
 import { LANGUAGE_OPTIONS, OptionSetting, SwitchSetting } from './SettingRows';
 
@@ -72,7 +71,7 @@ export function VoiceSettings(): ReactElement {
 
   return (
     <>
-      <View ref={headerRef} collapsable={false} style={screenStyles.column}>
+      <View ref={headerRef} collapsable={false} style={layoutStyles.column}>
         <VoiceBanner />
         {voice && !matchesRegion(voice, language) && (
           <Banner infoIcon="information-outline" message={t('settings.otherRegionVoice')} />

@@ -5,7 +5,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import type { SoundCreation } from '@/hooks/useSoundCreation';
 
 import { Button } from '../controls/Button';
-import { screenStyles } from '../layouts/Screen';
+import { layoutStyles } from '../layouts/layoutStyles';
 
 interface SoundCreationButtonsProps extends SoundCreation {
   isPrimary?: boolean;
@@ -25,14 +25,14 @@ export function SoundCreationButtons({
     action();
   };
   return (
-    <View style={screenStyles.buttonRow}>
+    <View style={layoutStyles.buttonRow}>
       <Button
         mode={isPrimary ? 'filled' : 'tonal'}
         icon="microphone"
         label={t('sounds.record')}
         disabled={isPending}
         onPress={() => handlePress(openRecorder)}
-        style={screenStyles.grow}
+        style={layoutStyles.grow}
       />
       <Button
         mode="tonal"
@@ -40,7 +40,7 @@ export function SoundCreationButtons({
         label={t('sounds.pick')}
         disabled={isPending}
         onPress={() => handlePress(importSound)}
-        style={screenStyles.grow}
+        style={layoutStyles.grow}
       />
     </View>
   );

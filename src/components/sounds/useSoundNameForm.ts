@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { nameSchema } from '@/models/fields';
 
-import type { FieldProps } from '../forms/useFieldFocus';
+import type { FieldProps } from '../forms/fieldProps';
 import { useField, useValidatedForm } from '../forms/useValidatedForm';
 
 const formSchema = z.object({ name: nameSchema });

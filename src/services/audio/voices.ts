@@ -45,6 +45,14 @@ export interface VoiceState {
   hasEngineFailed: boolean;
 }
 
+export function getVoiceProblem({
+  usableVoices,
+  hasEngineFailed,
+}: VoiceState): 'missing' | 'engineFailed' | null {
+  if (usableVoices?.length === 0) return 'missing';
+  return hasEngineFailed ? 'engineFailed' : null;
+}
+
 /** Engines substitute another language without an error, so the voice list decides what can be spoken. */
 export class VoiceCatalog {
   readonly state = createStore<VoiceState>(() => ({ usableVoices: null, hasEngineFailed: false }));

@@ -87,7 +87,11 @@ export class NotificationUpdater {
     // Without a service only a pending status keeps the process running, as it does for a run.
     const needsTestStatus = isTestArmed && this.device.capabilities.backgroundMode !== 'service';
     this.holdWakeLock(
-      this.device.notifier.showStatus(status ?? (needsTestStatus ? createTestNotification(localizer) : null)),
+      this.device.notifier.showStatus(
+        needsTestStatus
+          ? { ...(status ?? createTestNotification(localizer)), hasPendingEvents: true }
+          : status,
+      ),
     );
   }
 

@@ -5,7 +5,7 @@ import type { DeviceServices } from '../device';
 import { LocalizedError } from '../localizedError';
 import { Mutex } from '../mutex';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Stands for the key listing in `unreadableKeys`. */
 const KEY_LISTING = '*';
