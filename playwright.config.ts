@@ -35,6 +35,7 @@ export default defineConfig<SceneOptions>({
   },
   projects: [
     { name: 'flows', testIgnore: 'scenes.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000 },
     ...Object.entries(SCENE_VARIANTS).map(([name, use]) => ({ name, testMatch: 'scenes.spec.ts', use })),
   ],
   webServer: { command: `npm run -s serve:preview -- --port ${PORT}`, port: PORT },
