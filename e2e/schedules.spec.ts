@@ -64,7 +64,8 @@ test('typing in a dialog keeps the cursor position', async ({ page, preview }) =
   await preview.open();
   await preview.openManualTab();
   await preview.press('Other duration');
-  await preview.fill('Minutes', '4');
+  await preview.fill('Minutes', '');
+  await page.keyboard.type('4', { delay: 100 });
 
   await page.keyboard.press('Home');
   await page.keyboard.type('123', { delay: 20 });

@@ -22,6 +22,7 @@ import {
   type NativeViews,
   useAppContext,
 } from '@/contexts/appContext';
+import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { useSetting } from '@/hooks/useSetting';
 import { useStateAnnouncements } from '@/hooks/useStateAnnouncements';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -104,7 +105,9 @@ export function App({
   if (!context || (!areFontsLoaded && !fontError)) return null;
   return (
     <AppContext value={context}>
-      <LoadedApp />
+      <LocalizerProvider>
+        <LoadedApp />
+      </LocalizerProvider>
     </AppContext>
   );
 }

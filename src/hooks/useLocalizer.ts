@@ -1,10 +1,10 @@
-import { useSyncExternalStore } from 'react';
+import { use } from 'react';
 
-import { useServices } from '@/contexts/appContext';
+import { LocalizerContext } from '@/contexts/LocalizerProvider';
 import type { Localizer } from '@/i18n/localizer';
 
-/** Returns the same translator and formatter that the notifications use. */
 export function useLocalizer(): Localizer {
-  const { localization } = useServices();
-  return useSyncExternalStore(localization.options.subscribe, () => localization.getLocalizer());
+  const localizer = use(LocalizerContext);
+  if (!localizer) throw new Error('useLocalizer was called outside LocalizerProvider');
+  return localizer;
 }

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 
 import type { Locale } from '@/models/locale';
 import type { TimeZone } from '@/scheduling/localTime';
@@ -23,6 +23,7 @@ export function createTranslator(locale: Locale): TFunction {
   const instance = createInstance();
   void instance.init({
     lng: locale,
+    load: 'currentOnly',
     fallbackLng: false,
     resources: { [locale]: { translation: LOCALE_DATA[locale].loadCatalog() } },
     // Asynchronous initialization needs setTimeout, which never fires on Android without an activity.
@@ -30,7 +31,16 @@ export function createTranslator(locale: Locale): TFunction {
     // The output is native text, not HTML.
     interpolation: { escapeValue: false },
   });
-  return instance.t;
+
+  // Most texts have no placeholders, and each i18next lookup resolves the language anew.
+  const fixedTexts = new Map<ParseKeys, string>();
+  const translate = (key: ParseKeys, values?: Record<string, unknown>): string => {
+    if (values || typeof key !== 'string') return instance.t(key, values);
+    const text = fixedTexts.get(key) ?? instance.t(key);
+    fixedTexts.set(key, text);
+    return text;
+  };
+  return translate as TFunction;
 }
 
 export function createLocalizer(options: LocalizerOptions, zone: TimeZone): Localizer {

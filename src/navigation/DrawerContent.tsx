@@ -1,5 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,7 +21,14 @@ const DESTINATIONS = [
   { name: 'Settings', labelKey: 'navigation.settings', icon: 'cog-outline' },
 ] as const;
 
-export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
+interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
+  selectedName: string | undefined;
+}
+
+export const DrawerContent = memo(function DrawerContent({
+  selectedName,
+  navigation,
+}: DrawerContentProps): ReactElement {
   const { screenReader } = useAppContext();
   const { t } = useLocalizer();
   const { hasPermanentDrawer } = useLayout();
@@ -59,7 +66,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           </View>
         </View>
         {DESTINATIONS.map(({ name, labelKey, icon }) => {
-          const isSelected = state.routes[state.index]?.name === name;
+          const isSelected = name === selectedName;
           const color = isSelected ? 'onPrimaryContainer' : 'onAppBar';
           return (
             <Touchable
@@ -80,7 +87,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,10 +1,12 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/contexts/appContext';
+import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { ClockScreen } from '@/screens/ClockScreen';
@@ -25,6 +27,10 @@ import { ScheduleTabs } from './ScheduleTabs';
 const Drawer = createDrawerNavigator<DrawerParamList>();
 const Stack = createNativeStackNavigator<StackParamList>();
 
+function DrawerScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <LocalizerProvider isHidden={!useIsFocused()}>{children}</LocalizerProvider>;
+}
+
 function MainDrawer({ navigation }: StackScreenProps<'Main'>): ReactElement {
   const { notifier } = useServices().device;
   const { t } = useLocalizer();
@@ -40,7 +46,10 @@ function MainDrawer({ navigation }: StackScreenProps<'Main'>): ReactElement {
 
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerContent {...props} />}
+      screenLayout={({ children }) => <DrawerScreenLayout>{children}</DrawerScreenLayout>}
+      drawerContent={({ state, navigation: drawerNavigation }) => (
+        <DrawerContent selectedName={state.routes[state.index]?.name} navigation={drawerNavigation} />
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: hasPermanentDrawer ? 'permanent' : 'front',

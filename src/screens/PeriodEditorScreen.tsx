@@ -1,12 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { FormActions } from '@/components/forms/FormActions';
-import { DurationField } from '@/components/forms/NumberFields';
-import { TextField } from '@/components/forms/TextField';
-import { useField, useValidatedForm } from '@/components/forms/useValidatedForm';
+import { useValidatedForm } from '@/components/forms/useValidatedForm';
 import { ScrollScreen } from '@/components/layouts/Screen';
-import { AnnouncementSection } from '@/components/periodEditor/AnnouncementSection';
-import { FinishSection } from '@/components/periodEditor/FinishSection';
+import { PeriodFields } from '@/components/periodEditor/PeriodFields';
 import { parsePeriod, toFormValues, toPeriod } from '@/components/periodEditor/periodForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -18,10 +15,8 @@ export function PeriodEditorScreen({ route, navigation }: StackScreenProps<'Peri
   const { form, createSubmitHandler } = useValidatedForm(toFormValues(draft.period), (values) =>
     parsePeriod(toPeriod(values, draft.period)),
   );
-  const { control, setValue, formState } = form;
+  const { setValue, formState } = form;
   const releaseGuard = useDiscardGuard(formState.isDirty);
-  const label = useField(control, 'label');
-  const duration = useField(control, 'durationSec');
 
   useEffect(() => {
     if (recording) setValue(recording.fieldName, recording.soundId, { shouldDirty: true });
@@ -38,10 +33,7 @@ export function PeriodEditorScreen({ route, navigation }: StackScreenProps<'Peri
       leading="back"
       footer={<FormActions onSave={handleSave} />}
     >
-      <TextField {...label} label={t('periodEditor.label')} />
-      <DurationField {...duration} />
-      <AnnouncementSection form={form} draft={draft} />
-      <FinishSection form={form} draft={draft} />
+      <PeriodFields form={form} draft={draft} />
     </ScrollScreen>
   );
 }

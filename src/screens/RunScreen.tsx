@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { MuteBanner } from '@/components/banners/HomeBanners';
 import { VoiceBanner } from '@/components/banners/VoiceBanner';
@@ -14,10 +13,10 @@ import { ProgressRing } from '@/components/run/ProgressRing';
 import { RunButtons } from '@/components/run/RunButtons';
 import { RunDetails } from '@/components/run/RunDetails';
 import { describeEnd, describePosition } from '@/components/run/runText';
-import { useServices } from '@/contexts/appContext';
 import { useGoBack } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useActiveRuns } from '@/hooks/useRuns';
+import { useSchedule } from '@/hooks/useSchedule';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
@@ -25,10 +24,7 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const goBack = useGoBack();
-  const name = useStore(
-    useServices().stores.schedules.state,
-    (schedules) => schedules.find(({ id }) => id === scheduleId)?.name,
-  );
+  const name = useSchedule(scheduleId)?.name;
   const activeRun = useActiveRuns().find(({ schedule }) => schedule.id === scheduleId);
 
   return (

@@ -75,14 +75,14 @@ export function useValidatedForm<Values extends FieldValues, Output>(
     form.setFocus(fieldName);
     screenReader.announce(String(errors[fieldName]?.message));
   };
-  const createSubmitHandler = (onSubmit: (output: Output) => unknown): (() => void) => {
-    const handleValid = async (values: Values): Promise<void> => {
-      const result = parse(values);
+  const createSubmitHandler = (onSubmit: (output: Output) => unknown) => (): void =>
+    void runAction(() => {
+      const result = parse(form.getValues());
+      // `handleSubmit` renders every field, which only showing errors needs.
+      if (!result.success) return form.handleSubmit(() => undefined, handleInvalid)();
       Keyboard.dismiss();
-      if (result.success) await onSubmit(result.data);
-    };
-    return () => void runAction(form.handleSubmit(handleValid, handleInvalid));
-  };
+      return onSubmit(result.data);
+    });
   return { form, createSubmitHandler };
 }
 

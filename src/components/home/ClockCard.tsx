@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/appContext';
 import { useClockValue, useLocalTime } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useSchedule } from '@/hooks/useSchedule';
 import { joinDetails, type TextStyle } from '@/i18n/formatter';
 import { MINUTE_MS, toLocalTime } from '@/scheduling/localTime';
 import { usePalette } from '@/theme/theme';
@@ -19,6 +21,14 @@ import { SummaryCard } from '../layouts/Card';
 /** A later start is given by its day and time instead of a countdown. */
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
 
+function findEarliestStart(
+  nextStarts: ReadonlyMap<string, number>,
+): { scheduleId: string; startAt: number } | undefined {
+  return Array.from(nextStarts, ([scheduleId, startAt]) => ({ scheduleId, startAt })).sort(
+    (left, right) => left.startAt - right.startAt,
+  )[0];
+}
+
 function NextStart({
   scheduleId,
   startAt,
@@ -28,13 +38,10 @@ function NextStart({
   startAt: number;
   today: string;
 }): ReactElement {
-  const { stores, device } = useServices();
+  const { device } = useServices();
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
-  const name = useStore(
-    stores.schedules.state,
-    (schedules) => schedules.find(({ id }) => id === scheduleId)?.name,
-  );
+  const name = useSchedule(scheduleId)?.name;
   const minuteCount = useClockValue((now) => Math.max(Math.ceil((startAt - now) / MINUTE_MS), 1), MINUTE_MS);
 
   const describeStart = (style: TextStyle): string => {
@@ -63,7 +70,7 @@ export function ClockCard(): ReactElement {
   const { contentWidth } = useLayout();
   const palette = usePalette();
   const { date, time } = useLocalTime(MINUTE_MS);
-  const [nextStart] = [...useStore(scheduler.nextStarts)].sort((left, right) => left[1] - right[1]);
+  const nextStart = useStore(scheduler.nextStarts, useShallow(findEarliestStart));
   const longDate = formatter.formatDate(date, 'longDate');
 
   return (
@@ -87,7 +94,7 @@ export function ClockCard(): ReactElement {
           style={{ backgroundColor: palette.onSummary }}
         />
       </View>
-      {nextStart && <NextStart scheduleId={nextStart[0]} startAt={nextStart[1]} today={date} />}
+      {nextStart && <NextStart {...nextStart} today={date} />}
     </SummaryCard>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,7 @@ import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
-export function LastAnnouncement(): ReactElement | null {
+export const LastAnnouncement = memo(function LastAnnouncement(): ReactElement | null {
   const { transcript, audio } = useServices();
   const { t } = useLocalizer();
   const palette = usePalette();
@@ -30,7 +30,7 @@ export function LastAnnouncement(): ReactElement | null {
       <IconButton icon="replay" label={t('run.repeat')} onPress={() => audio.repeatText(text)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/appContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useSchedule } from '@/hooks/useSchedule';
 import { useScheduleActions } from '@/hooks/useScheduleActions';
 import { TEMPLATE_IDS } from '@/i18n/templates';
 import { isQuickTimer, type Schedule, type ScheduleKind } from '@/models/schedule';
@@ -22,7 +24,9 @@ import { PlannedCard } from './PlannedCard';
 /** Lets the last card scroll clear of the New button. */
 const BOTTOM_PADDING = 88;
 
-const ScheduleCard = memo(function ScheduleCard({ schedule }: { schedule: Schedule }) {
+const ScheduleCard = memo(function ScheduleCard({ scheduleId }: { scheduleId: string }) {
+  const schedule = useSchedule(scheduleId);
+  if (!schedule) return null;
   return schedule.kind === 'planned' ? (
     <PlannedCard schedule={schedule} />
   ) : (
@@ -30,8 +34,19 @@ const ScheduleCard = memo(function ScheduleCard({ schedule }: { schedule: Schedu
   );
 });
 
-function renderCard({ item }: { item: Schedule }): ReactElement {
-  return <ScheduleCard schedule={item} />;
+function renderCard({ item }: { item: string }): ReactElement {
+  return <ScheduleCard scheduleId={item} />;
+}
+
+/** Planned schedules are listed by start time, and manual ones in order of creation. */
+function listScheduleIds(allSchedules: Schedule[], kind: ScheduleKind): string[] {
+  const schedules = allSchedules.filter((schedule) => schedule.kind === kind && !isQuickTimer(schedule));
+  if (kind === 'planned') {
+    schedules.sort(
+      ({ startTime: left }, { startTime: right }) => Number(left > right) - Number(left < right),
+    );
+  }
+  return schedules.map((schedule) => schedule.id);
 }
 
 function EmptyList({ kind }: { kind: ScheduleKind }): ReactElement {
@@ -67,19 +82,16 @@ function EmptyList({ kind }: { kind: ScheduleKind }): ReactElement {
 export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: ReactElement }): ReactElement {
   const { t } = useLocalizer();
   const { openEditor } = useScheduleActions();
-  const schedules = useStore(useServices().stores.schedules.state).filter(
-    (schedule) => schedule.kind === kind && !isQuickTimer(schedule),
+  const scheduleIds = useStore(
+    useServices().stores.schedules.state,
+    useShallow((schedules) => listScheduleIds(schedules, kind)),
   );
-  if (kind === 'planned')
-    schedules.sort(
-      (left, right) => Number(left.startTime > right.startTime) - Number(left.startTime < right.startTime),
-    );
-  const isEmpty = schedules.length === 0;
+  const isEmpty = scheduleIds.length === 0;
 
   return (
     <View style={layoutStyles.fill}>
       <VirtualList
-        items={schedules}
+        items={scheduleIds}
         renderItem={renderCard}
         header={header}
         footer={isEmpty && <EmptyList kind={kind} />}

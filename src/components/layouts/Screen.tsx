@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,8 @@ export function ScrollScreen({
   ...appBarProps
 }: ScreenProps & { footer?: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  // The first frame has no content, so that the screen's transition begins at once.
+  const hasContent = useDeferredValue(true, false);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollToView = useCallback((view: FocusableView) => {
@@ -51,7 +53,7 @@ export function ScrollScreen({
           collapsable={false}
           style={[layoutStyles.content, !footer && { paddingBottom: GUTTER + insets.bottom }]}
         >
-          <ScrollContext value={scrollToView}>{children}</ScrollContext>
+          <ScrollContext value={scrollToView}>{hasContent && children}</ScrollContext>
         </View>
       </ScrollView>
       {footer}

@@ -10,6 +10,13 @@ import { layoutStyles } from '../layouts/layoutStyles';
 /** Reanimated skips it under the system's reduced motion setting. */
 export const ROW_TRANSITION = LinearTransition.duration(200);
 
+/** An ID, or a record with one. */
+type Keyed = string | { id: string };
+
+function getKey(item: Keyed): string {
+  return typeof item === 'string' ? item : item.id;
+}
+
 interface VirtualListProps<Item> {
   items: Item[];
   renderItem: FlatListProps<Item>['renderItem'];
@@ -20,7 +27,7 @@ interface VirtualListProps<Item> {
 }
 
 /** A screen's list. It mounts only the rows near the viewport, so it opens as fast with 200 rows as with 5. */
-export function VirtualList<Item extends { id: string }>({
+export function VirtualList<Item extends Keyed>({
   items,
   renderItem,
   header,
@@ -32,6 +39,7 @@ export function VirtualList<Item extends { id: string }>({
     <Animated.FlatList
       data={items}
       renderItem={renderItem}
+      keyExtractor={getKey}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={3}

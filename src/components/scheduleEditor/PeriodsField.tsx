@@ -1,83 +1,56 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, startTransition, useCallback, useEffect, useState } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { useAppContext } from '@/contexts/appContext';
+import { useServices } from '@/contexts/appContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MAX_PERIOD_COUNT } from '@/models/limits';
 import { createDefaultPeriod, type Period } from '@/models/period';
-import { getTotalDurationSec } from '@/models/schedule';
+import { getTotalDurationSec, type Schedule } from '@/models/schedule';
+import type { ScheduleSource } from '@/navigation/routes';
 
 import { Button } from '../controls/Button';
 import { Caption } from '../controls/Text';
-import type { Command } from '../controls/Touchable';
 import { FieldError } from '../forms/Outline';
 import { useFieldFocus } from '../forms/useFieldFocus';
-import type { FieldProps } from '../forms/fieldProps';
+import { useField } from '../forms/useValidatedForm';
 import { SectionHeading } from '../layouts/Heading';
-import { ROW_TRANSITION } from '../lists/VirtualList';
 import { PeriodTimeline } from '../run/PeriodTimeline';
 import { PeriodRow } from './PeriodRow';
 
 /** The rows that can be visible when the editor opens. The others follow in a background render. */
 const INITIAL_ROW_COUNT = 6;
 
-interface PeriodsFieldProps extends FieldProps<Period[]> {
-  roundCount: number;
-  onEdit(period: Period, periodIndex: number): void;
+interface PeriodsFieldProps {
+  form: UseFormReturn<Schedule>;
+  source: ScheduleSource;
 }
 
-export function PeriodsField({
-  value: periods,
-  onChange,
-  error,
-  focusRef,
-  roundCount,
-  onEdit,
-}: PeriodsFieldProps): ReactElement {
-  const { services, screenReader } = useAppContext();
+export function PeriodsField({ form: { control, getValues }, source }: PeriodsFieldProps): ReactElement {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { value: periods, onChange, error, focusRef } = useField(control, 'periods');
+  const roundCount = useWatch({ control, name: 'roundCount' });
   const { t, formatter } = useLocalizer();
   const addButtonRef = useFieldFocus<View>(focusRef);
-  const rowCount = useDeferredValue(MAX_PERIOD_COUNT, INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  useEffect(() => startTransition(() => setRowCount(MAX_PERIOD_COUNT)), []);
   const isFull = periods.length >= MAX_PERIOD_COUNT;
 
-  const listCommands = (period: Period, index: number): Command[] => {
-    const otherPeriods = periods.filter(({ id }) => id !== period.id);
-    const movePeriod = (targetIndex: number): void => {
-      onChange(otherPeriods.toSpliced(targetIndex, 0, period));
-      screenReader.announce(
-        t('scheduleEditor.periodMoved', { number: targetIndex + 1, total: periods.length }),
-      );
-    };
-    const duplicatePeriod = (): void => {
-      onChange(periods.toSpliced(index + 1, 0, { ...period, id: services.device.createId() }));
-      screenReader.announce(t('scheduleEditor.periodDuplicated'));
-    };
-    const deletePeriod = (): void => {
-      onChange(otherPeriods);
-      screenReader.announce(t('status.deleted', { name: formatter.formatPeriodName(period, index) }));
-    };
-
-    const commands: Command[] = [];
-    if (index > 0)
-      commands.push({
-        icon: 'arrow-up',
-        label: t('scheduleEditor.moveUp'),
-        onPress: () => movePeriod(index - 1),
+  const updatePeriods = useCallback(
+    (getPeriods: (periods: Period[]) => Period[]) => onChange(getPeriods(getValues('periods'))),
+    [onChange, getValues],
+  );
+  const editPeriod = useCallback(
+    (period: Period, periodIndex: number) => {
+      const periodCount = Math.max(getValues('periods').length, periodIndex + 1);
+      navigation.navigate('PeriodEditor', {
+        draft: { source, period, periodIndex, periodCount, scheduleName: getValues('name').trim() },
       });
-    if (index < periods.length - 1)
-      commands.push({
-        icon: 'arrow-down',
-        label: t('scheduleEditor.moveDown'),
-        onPress: () => movePeriod(index + 1),
-      });
-    if (!isFull)
-      commands.push({ icon: 'content-copy', label: t('actions.duplicate'), onPress: duplicatePeriod });
-    return [
-      ...commands,
-      { icon: 'trash-can-outline', label: t('actions.delete'), isDestructive: true, onPress: deletePeriod },
-    ];
-  };
+    },
+    [navigation, source, getValues],
+  );
 
   const totalSec = getTotalDurationSec({ periods, roundCount });
   return (
@@ -95,14 +68,14 @@ export function PeriodsField({
       </View>
       <PeriodTimeline periods={periods} />
       {periods.slice(0, rowCount).map((period, index) => (
-        <Animated.View key={period.id} layout={ROW_TRANSITION}>
-          <PeriodRow
-            period={period}
-            periodIndex={index}
-            commands={listCommands(period, index)}
-            onPress={() => onEdit(period, index)}
-          />
-        </Animated.View>
+        <PeriodRow
+          key={period.id}
+          {...period}
+          index={index}
+          periodCount={periods.length}
+          updatePeriods={updatePeriods}
+          onEdit={editPeriod}
+        />
       ))}
       <FieldError message={error} />
       <Button
@@ -111,7 +84,7 @@ export function PeriodsField({
         icon="plus"
         label={t('scheduleEditor.addPeriod')}
         disabled={isFull}
-        onPress={() => onEdit(createDefaultPeriod(services.device.createId()), periods.length)}
+        onPress={() => editPeriod(createDefaultPeriod(services.device.createId()), periods.length)}
       />
       {isFull && <Caption isCentered>{t('validation.tooManyPeriods')}</Caption>}
     </View>

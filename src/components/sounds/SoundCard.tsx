@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAppContext } from '@/contexts/appContext';
 import { useAction } from '@/hooks/useAction';
@@ -103,8 +104,9 @@ export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardPr
   const { services } = useAppContext();
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
-  const scheduleNames = findSchedulesUsingSound(sound.id, useStore(services.stores.schedules.state)).map(
-    (schedule) => schedule.name,
+  const scheduleNames = useStore(
+    services.stores.schedules.state,
+    useShallow((schedules) => findSchedulesUsingSound(sound.id, schedules).map((schedule) => schedule.name)),
   );
   const usage =
     scheduleNames.length > 0 && t('sounds.usedBy', { names: formatter.formatShortList(scheduleNames) });

@@ -4,6 +4,7 @@ import { FakeDevice } from '@test/fakes/fakeDevice';
 import { PaperProvider } from 'react-native-paper';
 
 import { AppContext, createAppContext } from '@/contexts/appContext';
+import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { createAppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/device';
 
@@ -86,9 +87,11 @@ describe('iOS', () => {
     const context = createAppContext(createAppServices(new FakeDevice(0)), nativeViews);
     render(
       <AppContext value={context}>
-        <PaperProvider>
-          <IosDateTimePicker {...PROPS} />
-        </PaperProvider>
+        <LocalizerProvider>
+          <PaperProvider>
+            <IosDateTimePicker {...PROPS} />
+          </PaperProvider>
+        </LocalizerProvider>
       </AppContext>,
     );
     const pickerProps = jest.mocked(NativeDateTimePicker).mock.lastCall?.[0];
