@@ -23,16 +23,27 @@ export function findLayoutFaults(): string[] {
     return false;
   };
 
+  // The spaces between words can hang past the end of a line.
+  const measureWords = (node: Node): DOMRect[] => {
+    if (!(node instanceof Text)) return [];
+    const boxes = [...node.data.matchAll(/\S+/g)].map((match) => {
+      const range = document.createRange();
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      return range.getBoundingClientRect();
+    });
+    return boxes.filter(({ width }) => width > 0);
+  };
+
   for (const element of document.querySelectorAll('[dir=auto]')) {
     if (element.closest('nav[aria-hidden=true]')) continue;
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    const text = range.getBoundingClientRect();
-    if (text.width === 0) continue;
+    const words = [...element.childNodes].flatMap(measureWords);
+    if (words.length === 0) continue;
     const fontSize = parseFloat(getComputedStyle(element).fontSize);
     if (fontSize < 14) faults.push(`Text "${element.textContent}" has size ${fontSize}`);
     // A line box is taller than its glyphs.
-    if (isClipped(element, text, fontSize * 0.3)) faults.push(`Text "${element.textContent}" is clipped`);
+    if (words.some((word) => isClipped(element, word, fontSize * 0.3)))
+      faults.push(`Text "${element.textContent}" is clipped`);
   }
   return faults;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { usePalette } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,11 +17,13 @@ export interface Chip {
 /** Informational chips. Paper's Chip would be announced as a button. */
 export function Chips({ chips }: { chips: Chip[] }): ReactElement {
   const palette = usePalette();
+  // Without icons, two chips still fit on one line of a narrow card.
+  const hasIcons = useLayout().contentWidth >= 350;
   return (
     <View style={styles.row}>
       {chips.map(({ icon, text }) => (
         <View key={icon} style={[styles.chip, { backgroundColor: palette.primaryContainer }]}>
-          <Icon name={icon} size={16} color={palette.onPrimaryContainer} />
+          {hasIcons && <Icon name={icon} size={16} color={palette.onPrimaryContainer} />}
           <Text variant="labelMedium" color="onPrimaryContainer">
             {text}
           </Text>

@@ -66,6 +66,7 @@ export function DialogContent({
 }): ReactElement {
   return (
     <ScrollView
+      tabIndex={hasRows ? undefined : 0}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={hasRows ? styles.rows : styles.content}

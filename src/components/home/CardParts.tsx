@@ -132,7 +132,7 @@ export const cardStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, columnGap: 12, paddingVertical: 12, paddingLeft: 12, paddingRight: 4 },
+  summary: { flex: 1, columnGap: 10, paddingVertical: 12, paddingLeft: 12 },
   numeralColumn: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,7 +9,7 @@ import { useSchedule } from '@/hooks/useSchedule';
 import { useScheduleActions } from '@/hooks/useScheduleActions';
 import { TEMPLATE_IDS } from '@/i18n/templates';
 import { isQuickTimer, type Schedule, type ScheduleKind } from '@/models/schedule';
-import { GUTTER } from '@/theme/theme';
+import { GUTTER, usePalette } from '@/theme/theme';
 
 import { Button } from '../controls/Button';
 import { EmptyState } from '../layouts/EmptyState';
@@ -86,6 +86,7 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
     useServices().stores.schedules.state,
     useShallow((schedules) => listScheduleIds(schedules, kind)),
   );
+  const palette = usePalette();
   const isEmpty = scheduleIds.length === 0;
 
   return (
@@ -103,7 +104,7 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
           text={t('home.new')}
           label={t('home.newSchedule')}
           onPress={() => openEditor({ type: 'blank', kind })}
-          style={styles.newButton}
+          style={[styles.newButton, { borderColor: palette.background }]}
         />
       )}
     </View>
@@ -118,6 +119,8 @@ const styles = StyleSheet.create({
 
     minHeight: 56,
     paddingHorizontal: 20,
+    // The border separates it from the summary card, which has the same color.
+    borderWidth: 1,
     borderRadius: 16,
     boxShadow: '0 3px 8px rgba(0, 0, 0, 0.3)',
   },

@@ -54,8 +54,8 @@ export function AppBar({ title, leading, actions }: AppBarProps): ReactElement {
             onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
           />
         )}
-        <Title title={title} viewRef={titleRef} color="onAppBar" style={styles.title} />
-        {actions}
+        <Title title={title} viewRef={titleRef} color="onAppBar" maxFontScale={1.25} style={styles.title} />
+        {actions || <View style={styles.spacer} />}
       </View>
     </View>
   );
@@ -64,5 +64,6 @@ export function AppBar({ title, leading, actions }: AppBarProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 64, padding: 4 },
   barWithoutButton: { paddingLeft: 12 },
+  spacer: { width: 12 },
   title: { flex: 1, marginLeft: 4 },
 });

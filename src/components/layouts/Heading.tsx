@@ -17,14 +17,15 @@ interface TitleProps {
   title: string;
   viewRef: RefObject<View | null>;
   color?: ColorToken;
+  maxFontScale?: number;
   style?: ViewStyle;
 }
 
 /** The heading of a screen or dialog, which receives the screen reader's focus through `viewRef`. */
-export function Title({ title, viewRef, color, style }: TitleProps): ReactElement {
+export function Title({ title, viewRef, color, maxFontScale = 1.5, style }: TitleProps): ReactElement {
   return (
     <View ref={viewRef} accessible accessibilityRole="header" aria-label={title} style={style}>
-      <Text variant="titleLarge" color={color} maxFontSizeMultiplier={1.25}>
+      <Text variant="titleLarge" color={color} maxFontSizeMultiplier={maxFontScale}>
         {title}
       </Text>
     </View>

@@ -7,11 +7,13 @@ import { getPeriodProgress, getRunEndAt } from '@/scheduling/timeline';
 /** "Round 2 of 8 · Period 1 of 2", without the parts that a schedule does not have. */
 export function describePosition({ run, schedule }: ActiveRun, { t }: Localizer, style?: TextStyle): string {
   const { roundCount, periods } = schedule;
+  const parts = [
+    roundCount > 1 ? t('run.roundOf', { number: run.roundIndex + 1, total: roundCount }) : '',
+    periods.length > 1 ? t('run.periodOf', { number: run.periodIndex + 1, total: periods.length }) : '',
+  ];
+  // No-break spaces keep each part on one line.
   return joinDetails(
-    [
-      roundCount > 1 && t('run.roundOf', { number: run.roundIndex + 1, total: roundCount }),
-      periods.length > 1 && t('run.periodOf', { number: run.periodIndex + 1, total: periods.length }),
-    ],
+    parts.map((part) => part.replaceAll(' ', '\u00A0')),
     style,
   );
 }

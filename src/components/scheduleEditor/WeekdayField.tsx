@@ -11,16 +11,20 @@ import { FieldError } from '../forms/Outline';
 import { useFieldFocus } from '../forms/useFieldFocus';
 import type { FieldProps } from '../forms/fieldProps';
 
+const SECTION_BORDER_WIDTH = 4;
+
+/** One row of seven days, or else rows of four and three. */
 export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<number[]>): ReactElement {
   const { formatter } = useLocalizer();
-  const { fontScale } = useLayout();
+  const { fontScale, contentWidth } = useLayout();
   const palette = usePalette();
   const firstDayRef = useFieldFocus<View>(focusRef);
   const size = Math.max(MIN_TARGET_SIZE, 33 * fontScale);
+  const columnCount = 7 * size <= contentWidth - SECTION_BORDER_WIDTH ? 7 : 4;
 
   return (
     <View>
-      <View style={styles.days}>
+      <View style={[styles.days, { width: Math.min(columnCount * size + 1, contentWidth) }]}>
         {formatter.weekdays.map((weekday, index) => {
           const isSelected = value.includes(weekday);
           return (
@@ -61,7 +65,7 @@ export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<nu
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  days: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   target: { padding: 2, borderRadius: 999 },
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
 });

@@ -45,13 +45,13 @@ export function TimingTest(): ReactElement {
   };
   return (
     <>
+      {test && (isPending ? <Countdown dueAt={test.dueAt} /> : <Result delayMs={test.delayMs} />)}
       <Button
         mode={isPending ? 'outlined' : 'filled'}
         icon="cellphone-sound"
         label={t(isPending ? 'reliability.test.cancel' : 'reliability.test.title')}
         onPress={() => guardDoubleTap(toggleTest)}
       />
-      {test && (isPending ? <Countdown dueAt={test.dueAt} /> : <Result delayMs={test.delayMs} />)}
       <Caption isCentered>{t('reliability.test.description')}</Caption>
     </>
   );
