@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -29,7 +29,8 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { findRingingAlarm } from '@/scheduling/alarms';
 import { AlarmScreen } from '@/screens/AlarmScreen';
 import type { AppServices } from '@/services/appServices';
-import { THEMES } from '@/theme/theme';
+import { getTypeface } from '@/theme/fonts';
+import { createTheme } from '@/theme/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -53,8 +54,10 @@ function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
 function LoadedApp(): ReactElement {
   const { services, nativeViews } = useAppContext();
   const [appearance] = useSetting('appearance');
-  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES[appearance === 'system' ? systemAppearance : appearance];
+  const systemAppearance = useColorScheme();
+  const isDark = (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+  const typeface = useStore(services.localization.options, ({ locale }) => getTypeface(locale));
+  const theme = useMemo(() => createTheme(isDark, typeface), [isDark, typeface]);
 
   useStateAnnouncements();
   useEffect(() => nativeViews.setAppearance(appearance), [nativeViews, appearance]);

@@ -4,6 +4,7 @@ import { DRAWER_WIDTH, GUTTER, MAX_CONTENT_WIDTH, PERMANENT_DRAWER_MIN_WIDTH } f
 
 /** Below this width, measured in unscaled text, side-by-side text no longer fits. */
 const MIN_ROW_WIDTH = 260;
+const MIN_REGULAR_HEIGHT = 740;
 
 interface Layout {
   fontScale: number;
@@ -11,6 +12,8 @@ interface Layout {
   contentWidth: number;
   /** Whether large text requires rows to become columns. */
   isStacked: boolean;
+  /** Whether a screen must save height to keep its primary action in view. */
+  isShort: boolean;
   hasPermanentDrawer: boolean;
 }
 
@@ -20,5 +23,11 @@ export function useLayout(): Layout {
   const hasPermanentDrawer = width >= PERMANENT_DRAWER_MIN_WIDTH && height >= 480;
   const contentWidth =
     Math.min(width - (hasPermanentDrawer ? DRAWER_WIDTH : 0), MAX_CONTENT_WIDTH) - 2 * GUTTER;
-  return { fontScale, contentWidth, isStacked: contentWidth / fontScale < MIN_ROW_WIDTH, hasPermanentDrawer };
+  return {
+    fontScale,
+    contentWidth,
+    isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    hasPermanentDrawer,
+  };
 }

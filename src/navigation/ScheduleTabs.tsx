@@ -11,7 +11,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { ManualScreen } from '@/screens/ManualScreen';
 import { PlannedScreen } from '@/screens/PlannedScreen';
-import { FONTS, usePalette } from '@/theme/theme';
+import { usePalette } from '@/theme/theme';
 
 import type { TabParamList } from './routes';
 
@@ -65,12 +65,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
                   color={isSelected ? palette.onPrimaryContainer : palette.onSurfaceVariant}
                 />
               </View>
-              <Text
-                variant="labelMedium"
-                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-                isCentered
-                style={styles.label}
-              >
+              <Text variant="labelSmall" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} isCentered>
                 {t(labelKey)}
               </Text>
             </Touchable>
@@ -98,5 +93,4 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
   indicator: { width: 64, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
-  label: { fontFamily: FONTS.bold },
 });

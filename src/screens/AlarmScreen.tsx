@@ -13,15 +13,13 @@ import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { useAppContext } from '@/contexts/appContext';
 import { useLocalTime, useSecondsUntil } from '@/hooks/useClock';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/formatter';
 import type { Alarm } from '@/models/alarm';
 import { findRingingAlarm } from '@/scheduling/alarms';
 import { MINUTE_MS } from '@/scheduling/localTime';
 import { ALARM_COLORS } from '@/theme/colors';
-
-/** Below this height, in unscaled text, the icon would push the schedule's name out of view. */
-const MIN_HEIGHT_FOR_ICON = 680;
 
 function AlarmText(props: TextProps): ReactElement {
   return <Text isCentered style={styles.text} {...props} />;
@@ -45,7 +43,8 @@ interface RingingAlarmProps {
 
 function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarmProps): ReactElement {
   const { t, formatter } = useLocalizer();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const { isShort } = useLayout();
   const { time } = useLocalTime(MINUTE_MS);
   const dismissRef = useRef<View>(null);
   const title = t('alarm.title', { name: alarm.scheduleName });
@@ -59,7 +58,7 @@ function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarm
         <Gradient colors={ALARM_COLORS.gradient} />
         <SafeAreaView style={[layoutStyles.fill, isLandscape && styles.landscape]}>
           <ScrollView tabIndex={0} style={layoutStyles.fill} contentContainerStyle={styles.details}>
-            {height / fontScale >= MIN_HEIGHT_FOR_ICON && (
+            {!isShort && (
               <View style={[styles.halo, styles.icon]}>
                 <View style={styles.halo}>
                   <IconCircle

@@ -14,6 +14,7 @@ import { RunButtons } from '@/components/run/RunButtons';
 import { RunDetails } from '@/components/run/RunDetails';
 import { describeEnd, describePosition } from '@/components/run/runText';
 import { useGoBack } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useActiveRuns } from '@/hooks/useRuns';
 import { useSchedule } from '@/hooks/useSchedule';
@@ -23,6 +24,7 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
   const { scheduleId } = route.params;
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { isShort } = useLayout();
   const goBack = useGoBack();
   const name = useSchedule(scheduleId)?.name;
   const activeRun = useActiveRuns().find(({ schedule }) => schedule.id === scheduleId);
@@ -39,8 +41,9 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
             <Caption>{describePosition(activeRun, localizer, 'words')}</Caption>
             <Caption>{describeEnd(activeRun, localizer)}</Caption>
           </View>
-          <RunDetails {...activeRun} />
+          {!isShort && <RunDetails {...activeRun} />}
           <RunButtons {...activeRun} />
+          {isShort && <RunDetails {...activeRun} />}
         </>
       ) : (
         <EmptyState icon="flag-checkered" title={t('run.endedTitle')} message={t('run.endedMessage')}>

@@ -1,9 +1,8 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './colors';
-
-export const FONTS = { regular: 'Nunito_400Regular', semiBold: 'Nunito_600SemiBold', bold: 'Nunito_700Bold' };
+import { createTypeScale, type Typeface } from './fonts';
 
 export const GUTTER = 16;
 export const MIN_TARGET_SIZE = 48;
@@ -13,33 +12,12 @@ export const PERMANENT_DRAWER_MIN_WIDTH = 768;
 
 type AppTheme = MD3Theme & { colors: Palette };
 
-/** Each weight is its own family, so `fontWeight` stays normal: Android would otherwise use the system font. */
-function createFont(
-  fontFamily: string,
-  fontSize: number,
-  lineHeight: number,
-): MD3Theme['fonts']['bodyLarge'] {
-  return { fontFamily, fontSize, lineHeight, fontWeight: 'normal', letterSpacing: 0 };
-}
-
-const fonts = {
-  ...configureFonts({ config: { fontFamily: FONTS.regular } }),
-  headlineMedium: createFont(FONTS.bold, 28, 38),
-  titleLarge: createFont(FONTS.bold, 22, 30),
-  titleMedium: createFont(FONTS.bold, 18, 25),
-  titleSmall: createFont(FONTS.semiBold, 16, 22),
-  labelLarge: createFont(FONTS.bold, 16, 22),
-  labelMedium: createFont(FONTS.semiBold, 14, 20),
-  bodyLarge: createFont(FONTS.regular, 16, 22),
-  bodyMedium: createFont(FONTS.regular, 14, 20),
-};
-
 /** Overrides every Paper color, so that its default purple never shows. */
-function createTheme(base: MD3Theme, palette: Palette, inverse: Palette): AppTheme {
+function createPaperTheme(base: MD3Theme, palette: Palette, inverse: Palette, typeface: Typeface): AppTheme {
   const { primary, onPrimary, primaryContainer, onPrimaryContainer, surface } = palette;
   return {
     ...base,
-    fonts,
+    fonts: createTypeScale(typeface),
     colors: {
       ...palette,
       secondary: primary,
@@ -72,11 +50,7 @@ function createTheme(base: MD3Theme, palette: Palette, inverse: Palette): AppThe
   };
 }
 
-function createNavigationTheme(base: NavigationTheme, palette: Palette): NavigationTheme {
-  const createWeight = (fontFamily: string): NavigationTheme['fonts']['regular'] => ({
-    fontFamily,
-    fontWeight: 'normal',
-  });
+function createNavigationTheme(base: NavigationTheme, palette: Palette, typeface: Typeface): NavigationTheme {
   return {
     ...base,
     colors: {
@@ -87,25 +61,20 @@ function createNavigationTheme(base: NavigationTheme, palette: Palette): Navigat
       border: palette.outlineVariant,
       notification: palette.error,
     },
-    fonts: {
-      regular: createWeight(FONTS.regular),
-      medium: createWeight(FONTS.semiBold),
-      bold: createWeight(FONTS.bold),
-      heavy: createWeight(FONTS.bold),
-    },
+    fonts: { ...typeface, heavy: typeface.bold },
   };
 }
 
-export const THEMES = {
-  light: {
-    paper: createTheme(MD3LightTheme, LIGHT_PALETTE, DARK_PALETTE),
-    navigation: createNavigationTheme(DefaultTheme, LIGHT_PALETTE),
-  },
-  dark: {
-    paper: createTheme(MD3DarkTheme, DARK_PALETTE, LIGHT_PALETTE),
-    navigation: createNavigationTheme(DarkTheme, DARK_PALETTE),
-  },
-};
+export function createTheme(
+  isDark: boolean,
+  typeface: Typeface,
+): { paper: AppTheme; navigation: NavigationTheme } {
+  const [palette, inverse] = isDark ? [DARK_PALETTE, LIGHT_PALETTE] : [LIGHT_PALETTE, DARK_PALETTE];
+  return {
+    paper: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, palette, inverse, typeface),
+    navigation: createNavigationTheme(isDark ? DarkTheme : DefaultTheme, palette, typeface),
+  };
+}
 
 export function usePalette(): Palette {
   return useTheme<AppTheme>().colors;

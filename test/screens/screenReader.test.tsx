@@ -107,7 +107,10 @@ describe('announcements', () => {
     const { announcements, advanceTime } = await startTea();
     await advanceTime(70_000);
 
-    await pressButtons('Pause Tea', 'Resume Tea');
+    await press('Pause Tea');
+    await advanceTime(500);
+    await press('Resume Tea');
+    await advanceTime(500);
     await press('Tea', 'switch');
     await advanceTime(500);
 

@@ -8,7 +8,7 @@ import { Button } from '../controls/Button';
 import { Icon, type IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
-const MAX_INLINE_MESSAGE_LENGTH = 80;
+const MAX_INLINE_MESSAGE_LENGTH = 64;
 
 interface BannerProps {
   message: string;
@@ -35,9 +35,13 @@ export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactE
           {message}
         </Text>
       </View>
-      {actions.map(({ label, onPress }) => (
-        <Button key={label} mode="outlined" color={color} label={label} onPress={onPress} />
-      ))}
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Button key={label} mode="outlined" color={color} label={label} onPress={onPress} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: 12,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, maxWidth: '100%' },
   messageBesideAction: { flexBasis: 170 },
   message: {
     flexGrow: 1,

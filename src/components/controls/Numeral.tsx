@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
-import { FONTS, usePalette } from '@/theme/theme';
+import { NUNITO } from '@/theme/fonts';
+import { usePalette } from '@/theme/theme';
 
 /** Advance widths in Nunito Bold, whose digits are all equally wide. */
 const DIGIT_WIDTH_EM = 0.61;
@@ -48,5 +49,5 @@ export function FixedNumeral({ digits, fontSize, color }: Omit<NumeralProps, 'ma
 }
 
 const styles = StyleSheet.create({
-  digits: { fontFamily: FONTS.bold, includeFontPadding: false },
+  digits: { ...NUNITO.bold, includeFontPadding: false },
 });

@@ -12,6 +12,7 @@ type Variant =
   | 'titleSmall'
   | 'labelLarge'
   | 'labelMedium'
+  | 'labelSmall'
   | 'bodyLarge'
   | 'bodyMedium';
 

@@ -64,11 +64,13 @@ export function DialogContent({
   hasRows?: boolean;
   children: ReactNode;
 }): ReactElement {
+  const palette = usePalette();
   return (
     <ScrollView
       tabIndex={hasRows ? undefined : 0}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
+      style={[styles.scroll, hasRows && styles.dividers, { borderColor: palette.outlineVariant }]}
       contentContainerStyle={hasRows ? styles.rows : styles.content}
     >
       {children}
@@ -123,7 +125,8 @@ const styles = StyleSheet.create({
   surface: { flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: 24, overflow: 'hidden' },
   title: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8 },
   scroll: { flexGrow: 0 },
-  rows: { paddingHorizontal: 4 },
+  dividers: { marginTop: 8, borderTopWidth: 1, borderBottomWidth: 1 },
+  rows: { padding: 4 },
   content: { gap: 12, paddingHorizontal: 20, paddingVertical: 4 },
   actions: {
     flexDirection: 'row',

@@ -63,5 +63,5 @@ export function MenuButton({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  message: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

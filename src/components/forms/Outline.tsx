@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import type { ColorToken } from '@/theme/colors';
-import { FONTS, usePalette } from '@/theme/theme';
+import { usePalette } from '@/theme/theme';
 
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
@@ -42,7 +42,7 @@ export function FormSection({ title, children }: { title: string; children: Reac
     <Outline
       color="outline"
       legend={
-        <Text role="heading" variant="labelMedium" color="primaryText" style={styles.sectionTitle}>
+        <Text role="heading" variant="labelSmall" color="primaryText">
           {title}
         </Text>
       }
@@ -116,6 +116,5 @@ const styles = StyleSheet.create({
   },
   emphasizedBody: { borderWidth: 2, paddingHorizontal: 0, paddingBottom: 0 },
   section: { gap: 8, padding: 8, paddingTop: 4 },
-  sectionTitle: { fontFamily: FONTS.bold },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 4 },
 });

@@ -2,7 +2,8 @@ import { type ReactElement, useId, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { FONTS, MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
+import { NUNITO } from '@/theme/fonts';
+import { MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
 
 import { Caption } from '../controls/Text';
 import { FieldError, FieldOutline } from './Outline';
@@ -83,8 +84,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  line: { fontFamily: FONTS.regular },
-  paragraph: { fontFamily: FONTS.regular, minHeight: 64, textAlignVertical: 'top' },
-  number: { fontFamily: FONTS.bold, fontSize: 20 },
+  line: NUNITO.regular,
+  paragraph: { ...NUNITO.regular, minHeight: 64, textAlignVertical: 'top' },
+  number: { ...NUNITO.bold, fontSize: 20 },
   hint: { marginTop: 4, marginHorizontal: 14 },
 });

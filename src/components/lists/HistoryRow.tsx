@@ -30,7 +30,7 @@ function describeEntry(entry: HistoryEntry, { t, formatter }: Localizer, style: 
     missedCount > 0 && t('history.missedCount', { count: missedCount }),
   ];
   if (style === 'words') return joinDetails([...summary, ...delivery], style);
-  return [joinDetails(summary), joinDetails(delivery)].join('\n').trim();
+  return [joinDetails(summary), ...delivery].filter(Boolean).join('\n');
 }
 
 /** An entry with a miss links to the reliability checks. */

@@ -73,5 +73,5 @@ export function SoundField({
 }
 
 const styles = StyleSheet.create({
-  dialogButtons: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  dialogButtons: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

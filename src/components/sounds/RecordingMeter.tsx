@@ -23,6 +23,7 @@ const STATE_ICONS = { ready: 'microphone', recording: 'record', recorded: 'check
 function LevelMeter({ isRecording }: { isRecording: boolean }): ReactElement {
   const { clock, recorder } = useServices().device;
   const palette = usePalette();
+  const { isShort } = useLayout();
   const [levels, setLevels] = useState(SILENT_LEVELS);
 
   useEffect(() => {
@@ -31,7 +32,7 @@ function LevelMeter({ isRecording }: { isRecording: boolean }): ReactElement {
   }, [clock, recorder, isRecording, levels]);
 
   return (
-    <View aria-hidden style={styles.meter}>
+    <View aria-hidden style={[styles.meter, isShort && styles.shortMeter]}>
       {levels.map((level, index) => (
         <View
           key={index}
@@ -54,7 +55,7 @@ interface RecordingMeterProps {
 /** The recorder's state, its duration and the live input level. */
 export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeterProps): ReactElement {
   const { t, formatter } = useLocalizer();
-  const { contentWidth } = useLayout();
+  const { contentWidth, isShort } = useLayout();
   const palette = usePalette();
   const isRecording = startedAt !== null;
   const getDurationSec = (now: number): number =>
@@ -78,7 +79,7 @@ export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeter
           [t(`recorder.${state}`), formatter.formatDuration(durationSec, 'words')],
           'words',
         )}
-        style={styles.status}
+        style={[styles.status, { marginTop: isShort ? 0 : 24 }]}
       >
         <View
           style={[
@@ -108,7 +109,7 @@ export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeter
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: 4, marginTop: 24 },
+  status: { alignItems: 'center', gap: 4 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -125,6 +126,7 @@ const styles = StyleSheet.create({
     height: 120,
     marginVertical: 8,
   },
+  shortMeter: { height: 56, marginVertical: 0 },
   bar: { width: 5, minHeight: 5, borderRadius: 3 },
   progress: { height: 10, marginBottom: 16, borderRadius: 5 },
 });
