@@ -30,7 +30,7 @@ async function measurePlaybackSec(preview: PreviewPage, name: string) {
 test('a recording plays after a reload', async ({ preview }) => {
   await openLibrary(preview);
   await preview.pressButtons('sounds.record', 'sounds.record');
-  await preview.waitForText('0:03');
+  await preview.waitForText(/^0:(0[3-9]|[1-5]\d)$/);
   await preview.press('Stop');
   await preview.fill('Name', 'Time to go');
   await preview.press('Save');

@@ -23,7 +23,7 @@ async function selectSoundOption(preview: PreviewPage, key: ParseKeys) {
 async function recordSound(preview: PreviewPage) {
   await createNavigation('sounds', 'sounds.record')(preview);
   await preview.pressButtons('sounds.record');
-  await preview.waitForText('0:03');
+  await preview.waitForText(/^0:(0[3-9]|[1-5]\d)$/);
 }
 
 function createClockScene(theme: ClockThemeId): Scene {

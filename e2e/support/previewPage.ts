@@ -104,7 +104,7 @@ export class PreviewPage {
     return readFileSync(await (await download).path());
   }
 
-  async waitForText(text: string) {
+  async waitForText(text: string | RegExp) {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 }
