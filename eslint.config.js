@@ -38,7 +38,7 @@ const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'output/', 'coverage/'] },
   expoConfig,
-  { settings: { 'import/resolver': { typescript: true } } },
+  { settings: { 'import/resolver': { typescript: true } }, rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['index.ts', '{src,dev,modules}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

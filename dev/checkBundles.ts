@@ -31,8 +31,9 @@ function createSizeRow(measure: string, relativePaths: string[], limitMegabytes:
 
 function createSourceRow(platform: string, { bundle }: PlatformFiles): BenchmarkRow {
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
-  if (!sources.includes('/src/App.tsx'))
+  if (!sources.includes('/src/App.tsx')) {
     throw new Error(`The source map of ${bundle} does not list /src/App.tsx`);
+  }
   const developmentSources = sources.filter((source) =>
     /^\/(dev|test|e2e)\/|^\/src\/.*\.test\./.test(source),
   );

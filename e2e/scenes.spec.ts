@@ -14,11 +14,12 @@ const ANIMATION_MS = 600;
 for (const [name, scene] of Object.entries({ ...HOME_SCENES, ...EDITOR_SCENES, ...DRAWER_SCENES })) {
   test(`${name} is accessible`, async ({ page, preview, viewport }, { project }) => {
     const { device } = await (scene.createState?.() ?? createEmptyState());
-    if (scene.isLandscape && viewport)
+    if (scene.isLandscape && viewport) {
       await page.setViewportSize({
         width: Math.max(viewport.width, viewport.height),
         height: Math.min(viewport.width, viewport.height),
       });
+    }
     await preview.copyState(device);
     await preview.open(scene.conditions);
     await scene.navigate?.(preview);

@@ -6,8 +6,9 @@ export function findLayoutFaults(): string[] {
     `${roles.map((role) => `[role=${role}]`)}, input, textarea`,
   )) {
     const { width, height } = control.getBoundingClientRect();
-    if (width > 0 && Math.min(width, height) < 47.5)
+    if (width > 0 && Math.min(width, height) < 47.5) {
       faults.push(`Target "${control.ariaLabel}" is ${width} x ${height}`);
+    }
   }
 
   const isClipped = (element: Element, text: DOMRect, lineSlack: number): boolean => {
@@ -42,8 +43,9 @@ export function findLayoutFaults(): string[] {
     const fontSize = parseFloat(getComputedStyle(element).fontSize);
     if (fontSize < 14) faults.push(`Text "${element.textContent}" has size ${fontSize}`);
     // A line box is taller than its glyphs.
-    if (words.some((word) => isClipped(element, word, fontSize * 0.3)))
+    if (words.some((word) => isClipped(element, word, fontSize * 0.3))) {
       faults.push(`Text "${element.textContent}" is clipped`);
+    }
   }
   return faults;
 }

@@ -79,8 +79,9 @@ export class PreviewPage {
 
   /** Does nothing on a tablet, where the drawer is always open. */
   async openDrawer() {
-    if (await this.getControl('button', this.t('navigation.openMenu')).isVisible())
+    if (await this.getControl('button', this.t('navigation.openMenu')).isVisible()) {
       await this.pressButtons('navigation.openMenu');
+    }
   }
 
   async openDestination(destination: 'clock' | 'sounds' | 'history' | 'settings' | 'schedules') {

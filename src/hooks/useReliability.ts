@@ -46,8 +46,9 @@ export function useResolveCheck(): (checkId: CheckId) => void {
 
   return (checkId) =>
     void runAction(() => {
-      if (checkId !== 'voice' || services.device.capabilities.hasVoiceInstaller)
+      if (checkId !== 'voice' || services.device.capabilities.hasVoiceInstaller) {
         return services.reliability.resolveCheck(checkId);
+      }
       return overlays.requestConfirmation({
         title: t('voice.instructionsTitle'),
         message: t('voice.instructions'),

@@ -39,8 +39,9 @@ function announceRunChanges({
     const previousRuns = new Map(previousState.runs.map((run) => [run.scheduleId, run]));
     for (const schedule of stores.schedules.getValue()) {
       const change = getRunChange(previousRuns.get(schedule.id), runs.get(schedule.id), schedule, now);
-      if (change)
+      if (change) {
         screenReader.announce(localization.getLocalizer().t(`status.${change}`, { name: schedule.name }));
+      }
     }
   });
 }
@@ -51,8 +52,9 @@ function announceVoiceProblems({
 }: AppContextValue): Unsubscribe {
   return voices.state.subscribe((state, previousState) => {
     const problem = getVoiceProblem(state);
-    if (problem && problem !== getVoiceProblem(previousState))
+    if (problem && problem !== getVoiceProblem(previousState)) {
       screenReader.announce(localization.getLocalizer().t(`voice.${problem}`));
+    }
   });
 }
 

@@ -58,8 +58,9 @@ export const periodSchema = periodFieldsSchema.check(({ value: period, issues })
   if (frequencyError) addIssue('frequencySec', frequencyError);
   if (period.mode === 'message' && period.message === '') addIssue('message', 'messageRequired');
   if (period.mode === 'record' && !period.recordId) addIssue('recordId', 'recordingRequired');
-  if (period.finishEvent === 'record' && !period.finishRecordId)
+  if (period.finishEvent === 'record' && !period.finishRecordId) {
     addIssue('finishRecordId', 'recordingRequired');
+  }
 });
 
 export function createDefaultPeriod(id: string): Period {

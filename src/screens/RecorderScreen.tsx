@@ -44,21 +44,22 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
       const sound = await session.save(name);
       releaseGuard();
       overlays.showMessage(t('status.saved', { name }));
-      if (target)
+      if (target) {
         navigation.popTo('PeriodEditor', {
           draft: target.draft,
           recording: { fieldName: target.fieldName, soundId: sound.id },
         });
-      else goBack();
+      } else goBack();
     },
   );
   const toggleRecording = (): void =>
     guardDoubleTap(() => runAction(() => (isRecording ? session.stop() : session.start())));
   const togglePlayback = (): void => {
-    if (recording)
+    if (recording) {
       void togglePreview(recording.uri, () =>
         services.audio.previewFile(recording.uri, recording.durationMs),
       );
+    }
   };
 
   return (

@@ -35,8 +35,9 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
   const releaseGuard = useDiscardGuard(formState.isDirty);
 
   useEffect(() => {
-    if (editedPeriod)
+    if (editedPeriod) {
       setValue('periods', upsertPeriod(getValues('periods'), editedPeriod), { shouldDirty: true });
+    }
   }, [editedPeriod, getValues, setValue]);
 
   const closeEditor = (): void => {

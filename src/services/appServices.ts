@@ -67,8 +67,9 @@ function subscribeToChanges({
     if (
       previous.notificationPermission !== null &&
       notificationPermission !== previous.notificationPermission
-    )
+    ) {
       scheduler.refresh();
+    }
   });
   device.notifier.subscribeToActions((actionId) => controls.handleNotificationAction(actionId));
 }

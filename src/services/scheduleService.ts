@@ -34,8 +34,9 @@ export class ScheduleService {
   /** Throws if no further schedule can be saved. */
   assertBelowLimit(): void {
     const savedCount = this.stores.schedules.getValue().filter((schedule) => !isQuickTimer(schedule)).length;
-    if (savedCount >= MAX_SCHEDULE_COUNT)
+    if (savedCount >= MAX_SCHEDULE_COUNT) {
       throw new LocalizedError('errors.scheduleLimit', { limit: MAX_SCHEDULE_COUNT });
+    }
   }
 
   async saveSchedule(draft: Schedule): Promise<void> {
@@ -109,8 +110,9 @@ export class ScheduleService {
       const now = this.device.clock.getNow();
       const schedule = getSchedule(this.stores.schedules.findSchedule(scheduleId), now);
       if (!schedule) return [];
-      if (schedule.active && hasExpired(schedule, now, this.device.clock))
+      if (schedule.active && hasExpired(schedule, now, this.device.clock)) {
         throw new LocalizedError('errors.onceDatePassed');
+      }
       return [{ ...schedule, updatedAt: now }];
     });
     this.scheduler.reconcileRuns();

@@ -174,8 +174,9 @@ export class FakeAudioModule implements AndroidAudioModule {
       if (playbackFault === 'undecodableFile') return this.emitState(requestId, 'failed');
       this.state.sounds.push({ uri, startedAt: Date.now(), stream, isLooping });
       this.state.isPlaying = true;
-      if (!isLooping)
+      if (!isLooping) {
         this.cancelSound = this.process.postTask(() => this.finishSound(requestId), SOUND_DURATION_MS);
+      }
       this.emitState(requestId, 'started');
     });
   }

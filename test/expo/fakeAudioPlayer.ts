@@ -76,8 +76,9 @@ export class FakeAudioPlayer {
   private finishPlayback(): void {
     this.stopPlayback();
     this.emitStatus({ didJustFinish: true });
-    if (!this.options.keepAudioSessionActive)
+    if (!this.options.keepAudioSessionActive) {
       setTimeout(() => this.session.deactivateSessionIfIdle(), DEACTIVATION_DELAY_MS);
+    }
   }
 
   private emitStatus(overrides: Partial<AudioStatus> = {}): void {

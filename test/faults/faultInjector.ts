@@ -43,8 +43,9 @@ export class FaultInjector {
 
   private interceptStorage({ storage }: FakeDevice): void {
     jest.spyOn(storage, 'multiSet').mockImplementation(async (entries) => {
-      for (const [key, value] of entries)
+      for (const [key, value] of entries) {
         await this.runStep(`set ${key}`, () => storage.values.set(key, value));
+      }
     });
     jest.spyOn(storage, 'multiRemove').mockImplementation(async (keys) => {
       for (const key of keys) await this.runStep(`remove ${key}`, () => storage.values.delete(key));

@@ -44,8 +44,9 @@ export function ReliabilityBanner(): ReactElement | null {
       />
     );
   }
-  if (backgroundMode === 'foregroundOnly')
+  if (backgroundMode === 'foregroundOnly') {
     return <Banner message={t('reliability.backgroundModes.foregroundOnly')} />;
+  }
   if (backgroundMode === 'audioSession' && hasPlannedStart && !prompts.hasExplainedBackgroundLimits) {
     const actions = [
       {

@@ -45,8 +45,9 @@ function NextStart({
   const minuteCount = useClockValue((now) => Math.max(Math.ceil((startAt - now) / MINUTE_MS), 1), MINUTE_MS);
 
   const describeStart = (style: TextStyle): string => {
-    if (minuteCount <= MAX_COUNTDOWN_MINUTES)
+    if (minuteCount <= MAX_COUNTDOWN_MINUTES) {
       return t('home.nextStartIn', { name, duration: formatter.formatDuration(minuteCount * 60, style) });
+    }
     const { date, time } = toLocalTime(startAt, device.clock);
     return t('home.nextStartAt', {
       name,

@@ -42,8 +42,9 @@ function getIdleContent(schedule: Schedule, localizer: Localizer): CardContent {
     { icon: 'format-list-numbered', text: t('card.periodCount', { count: periods.length }) },
   ];
   if (roundCount > 1) chips.push({ icon: 'repeat', text: t('card.roundCount', { count: roundCount }) });
-  if (periods.some((period) => period.finishEvent === 'alarm'))
+  if (periods.some((period) => period.finishEvent === 'alarm')) {
     chips.push({ icon: 'alarm', text: t('card.alarm') });
+  }
   return {
     numeral: { ...getDurationNumeral(durationSec, localizer), minWidth: 60 },
     description,

@@ -23,8 +23,9 @@ interface QuickTimerFormProps {
 
 function parseDurationForm({ duration }: { duration: DurationInput }): ParseResult<QuickTimerRequest> {
   const durationSec = parseDurationSec(duration);
-  if (periodSchema.shape.durationSec.safeParse(durationSec).success)
+  if (periodSchema.shape.durationSec.safeParse(durationSec).success) {
     return { success: true, data: { type: 'duration', durationSec } };
+  }
   const message = Number.isNaN(durationSec) ? 'wholeNumberRequired' : 'durationOutOfRange';
   return { success: false, error: { issues: [{ path: ['duration'], message }] } };
 }

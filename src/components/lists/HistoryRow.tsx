@@ -14,8 +14,9 @@ import { ListRow, TextRow } from './ListRow';
 function describeEntry(entry: HistoryEntry, { t, formatter }: Localizer, style: TextStyle): string {
   const { outcome, roundNumber, joinedAt, missedCount } = entry;
   const startTime = formatter.formatInstant(entry.startedAt);
-  if (outcome === 'missedStart' || outcome === 'missedAlarm')
+  if (outcome === 'missedStart' || outcome === 'missedAlarm') {
     return joinDetails([startTime, t(`history.outcomes.${outcome}`)], style);
+  }
 
   const { onTimeCount, totalCount } = sumDeliveryCounts([entry]);
   const summary = [

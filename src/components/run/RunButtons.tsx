@@ -29,8 +29,9 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
   const handleSkip = (): void => {
     const position = getNextPosition(run, schedule);
     controls.skipPeriod(schedule.id);
-    if (position)
+    if (position) {
       screenReader.announce(describePosition({ run: { ...run, ...position }, schedule }, localizer, 'words'));
+    }
   };
   const handleStop = (): void => {
     controls.stopRun(schedule.id);

@@ -21,8 +21,9 @@ export function describePosition({ run, schedule }: ActiveRun, { t }: Localizer,
 /** "Ends at 18:42", "Since 9:00" or "Paused" */
 export function describeEnd({ run, schedule }: ActiveRun, { t, formatter }: Localizer): string {
   if (run.state === 'paused') return t('card.paused');
-  if (schedule.quickTimerType === 'since')
+  if (schedule.quickTimerType === 'since') {
     return t('run.since', { time: formatter.formatInstant(run.startedAt) });
+  }
   return t('run.endsAt', { time: formatter.formatInstant(getRunEndAt(run, schedule)) });
 }
 

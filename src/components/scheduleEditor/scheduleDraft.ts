@@ -14,8 +14,9 @@ import type { ParseResult } from '../forms/useValidatedForm';
 export function createDraft(source: ScheduleSource, { device, stores, localization }: AppServices): Schedule {
   const { t } = localization.getLocalizer();
   const createId = (): string => device.createId();
-  if (source.type === 'blank')
+  if (source.type === 'blank') {
     return createDefaultSchedule(createId(), source.kind, [createDefaultPeriod(createId())]);
+  }
   if (source.type === 'template') return createScheduleFromTemplate(source.templateId, t, createId);
 
   const saved = stores.schedules.findSchedule(source.scheduleId);

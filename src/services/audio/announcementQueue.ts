@@ -60,9 +60,9 @@ export class AnnouncementQueue {
     const entry = this.current?.entry;
     if (!entry) return;
     this.abortCurrent();
-    if (survivesInterruption(entry.item) && !this.waiting.hasReplacement(entry.item))
+    if (survivesInterruption(entry.item) && !this.waiting.hasReplacement(entry.item)) {
       this.waiting.insertEntry(entry);
-    else entry.item.onSettled?.({ status: 'dropped' });
+    } else entry.item.onSettled?.({ status: 'dropped' });
   }
 
   private abortCurrent(): void {

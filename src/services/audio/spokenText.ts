@@ -59,8 +59,9 @@ export function getAnnouncementText(
   if (mode === 'time') return phrases.joinParts([...prefixes, getTimeText(valueAt, settings, zone)]);
 
   const spokenSec = getSpokenSec(span, valueAt, settings);
-  if (mode === 'remaining')
+  if (mode === 'remaining') {
     return spokenSec > 0 ? phrases.joinParts([...prefixes, phrases.formatRemaining(spokenSec)]) : null;
+  }
   if (spokenSec > 0) return phrases.joinParts([...prefixes, phrases.formatElapsed(spokenSec)]);
   return phrases.joinParts([label ? name : '', phrases.formatStarted(label || schedule.name)]);
 }

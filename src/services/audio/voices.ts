@@ -71,9 +71,9 @@ export class VoiceCatalog {
     });
     const settings = this.getSettings();
     if (settings.engineId !== engineId) return this.refresh();
-    if (result.status === 'completed')
+    if (result.status === 'completed') {
       this.state.setState({ usableVoices: listUsableVoices(result.value, settings.language) });
-    else this.reportFailure();
+    } else this.reportFailure();
   }
 
   /** Resolves to undefined if the language has no voice or the engine is unavailable. */

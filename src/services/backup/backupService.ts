@@ -98,8 +98,9 @@ export class BackupService {
 
   /** Otherwise an export would silently lack data, and a restore could not tell which IDs exist. */
   private assertFullyRead(): void {
-    if (!this.dependencies.stores.database.isFullyRead())
+    if (!this.dependencies.stores.database.isFullyRead()) {
       throw new LocalizedError('errors.backupStorageUnreadable');
+    }
   }
 
   private async writeExport(uri: string): Promise<ExportResult> {

@@ -23,8 +23,9 @@ export async function readChunks(
   for (let offset = startOffset; offset < endOffset; offset += CHUNK_BYTES) {
     const length = Math.min(CHUNK_BYTES, endOffset - offset);
     const chunk = await source.read(offset, length);
-    if (chunk.length !== length)
+    if (chunk.length !== length) {
       throw new Error(`Read ${chunk.length} of ${length} bytes at offset ${offset}`);
+    }
     await handleChunk(chunk);
   }
 }

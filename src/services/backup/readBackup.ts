@@ -42,8 +42,9 @@ function assertValidDirectory(entries: ZipEntry[]): void {
   if (sumSizeBytes(entries) > MAX_BACKUP_BYTES) {
     throw new LocalizedError('errors.backupTooLarge', { limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
   }
-  if (new Set(entries.map(({ path }) => path)).size < entries.length)
+  if (new Set(entries.map(({ path }) => path)).size < entries.length) {
     throw new LocalizedError('errors.backupDamaged');
+  }
 }
 
 /** Zipping an unpacked backup again usually puts everything inside a directory. The outermost manifest counts. */

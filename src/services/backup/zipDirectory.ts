@@ -82,8 +82,9 @@ function parseEntry(directory: DataView, offset: number): { entry: ZipEntry; nex
 
 export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> {
   const location = await locateDirectory(source);
-  if (location.offset + location.sizeBytes > source.sizeBytes)
+  if (location.offset + location.sizeBytes > source.sizeBytes) {
     throw new LocalizedError('errors.backupDamaged');
+  }
   if (location.sizeBytes > MAX_DIRECTORY_BYTES) throw new LocalizedError('errors.backupForeign');
 
   const directory = await readView(source, location.offset, location.sizeBytes);

@@ -48,8 +48,9 @@ function listPeriodEnds({ run, schedule }: ActiveRun, maxCount: number): PeriodE
   let position: RunPosition | null = run;
   let dueAt = getPeriodSpan(run, schedule).endAt;
   while (position && ends.length < maxCount) {
-    if (getPeriod(schedule, position.periodIndex).finishEvent !== 'none')
+    if (getPeriod(schedule, position.periodIndex).finishEvent !== 'none') {
       ends.push({ schedule, dueAt, periodIndex: position.periodIndex });
+    }
     position = getNextPosition(position, schedule);
     if (position) dueAt += getPeriod(schedule, position.periodIndex).durationSec * SECOND_MS;
   }

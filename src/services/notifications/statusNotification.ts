@@ -17,8 +17,9 @@ function describeRun({ run, schedule }: ActiveRun, { t, formatter }: CachedLocal
     schedule.periods.length > 1 ? formatter.formatPeriodName(period, run.periodIndex) : period.label,
   ]);
   if (run.state === 'paused') return t('notification.pausedRun', { name });
-  if (schedule.quickTimerType === 'since')
+  if (schedule.quickTimerType === 'since') {
     return t('notification.runSince', { name, time: formatter.formatInstant(run.startedAt) });
+  }
   return t('notification.runUntil', { name, time: formatter.formatInstant(endAt) });
 }
 

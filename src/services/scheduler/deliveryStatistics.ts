@@ -22,7 +22,7 @@ export function recordDelivery(
     record.id === runId ? { ...record, [field]: record[field] + 1 } : record;
 
   const state = runs.getValue();
-  if (state.runs.some((run) => run.id === runId))
+  if (state.runs.some((run) => run.id === runId)) {
     runs.publish({ ...state, runs: state.runs.map(incrementCount) });
-  else history.publish(history.getValue().map(incrementCount));
+  } else history.publish(history.getValue().map(incrementCount));
 }

@@ -114,8 +114,9 @@ export class Scheduler {
   }
 
   private reconcileSchedules(transaction: RunTransaction): void {
-    for (const schedule of this.dependencies.stores.schedules.getValue())
+    for (const schedule of this.dependencies.stores.schedules.getValue()) {
       transaction.reconcileSchedule(schedule);
+    }
   }
 
   private commit(transaction: RunTransaction, bootReference: BootReference | null): void {

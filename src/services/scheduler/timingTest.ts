@@ -49,9 +49,9 @@ export class TimingTestController {
     this.isEnqueued = false;
     const test = this.dependencies.stores.runs.getValue().timingTest;
     if (test?.status !== 'enqueued') return;
-    if (outcome.status === 'played')
+    if (outcome.status === 'played') {
       this.publish({ ...test, status: 'spoken', delayMs: outcome.startedAt - test.dueAt });
-    else this.publish({ ...test, status: 'failed' });
+    } else this.publish({ ...test, status: 'failed' });
   }
 
   private publish(timingTest: TimingTest | null): void {

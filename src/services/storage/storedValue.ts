@@ -34,8 +34,9 @@ export class StoredValue<Value> {
     const { key, decode, merge } = this.options;
     return this.mutex.runExclusive(async () => {
       const storedValue = await this.database.read(key, decode);
-      if (storedValue !== undefined)
+      if (storedValue !== undefined) {
         this.state.setState(merge?.(storedValue, this.getValue()) ?? storedValue, true);
+      }
     });
   }
 
