@@ -23,6 +23,8 @@ export default defineConfig<SceneOptions>({
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 20_000 },
+  // The preview runs on a real clock, so a stalled machine can outlast a state such as a ringing alarm.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   use: {
     baseURL: `http://localhost:${PORT}`,
