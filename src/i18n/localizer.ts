@@ -9,6 +9,8 @@ import type { TimeZone } from '@/scheduling/localTime';
 import { Formatter } from './formatter';
 import { LOCALE_DATA } from './localeData';
 
+const MAX_CACHED_TEXT_COUNT = 200;
+
 export interface LocalizerOptions {
   locale: Locale;
   hour24: boolean;
@@ -32,15 +34,16 @@ export function createTranslator(locale: Locale): TFunction {
     interpolation: { escapeValue: false },
   });
 
-  // Most texts have no placeholders, and each i18next lookup resolves the language anew.
-  const fixedTexts = new Map<ParseKeys, string>();
-  const translate = (key: ParseKeys, values?: Record<string, unknown>): string => {
-    if (values || typeof key !== 'string') return instance.t(key, values);
-    const text = fixedTexts.get(key) ?? instance.t(key);
-    fixedTexts.set(key, text);
+  // Translation is a large cost of a reconciliation and of a list, and both repeat most of their texts.
+  const texts = new Map<string, string>();
+  const translateKey = (key: ParseKeys, values?: Record<string, unknown>): string => {
+    if (texts.size >= MAX_CACHED_TEXT_COUNT) texts.clear();
+    const cacheKey = `${key}${values ? JSON.stringify(values) : ''}`;
+    const text = texts.get(cacheKey) ?? instance.t(key, values);
+    texts.set(cacheKey, text);
     return text;
   };
-  return translate as TFunction;
+  return translateKey as TFunction;
 }
 
 export function createLocalizer(options: LocalizerOptions, zone: TimeZone): Localizer {

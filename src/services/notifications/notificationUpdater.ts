@@ -1,19 +1,19 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { joinDetails } from '@/i18n/formatter';
+import type { Localizer } from '@/i18n/localizer';
 import type { Alarm } from '@/models/alarm';
 import { listActiveRuns } from '@/scheduling/activeRuns';
 
 import type { DeviceServices } from '../device';
 import type { Localization } from '../localization';
 import type { Stores } from '../storage/stores';
-import { type CachedLocalizer, createCachedLocalizer } from './cachedLocalizer';
 import { createEventReminders, createFailureReminders } from './reminders';
 import { createStatusNotification, createTestNotification } from './statusNotification';
 
 /** Derives the notifications from the stores, and sends them to the device when their inputs change. */
 export class NotificationUpdater {
-  private localizer: CachedLocalizer | null = null;
+  private localizer: Localizer | null = null;
   private statusInputs: unknown[] = [];
   private reminderInputs: unknown[] = [];
 
@@ -54,16 +54,16 @@ export class NotificationUpdater {
   }
 
   /** Returns the localizer of the interface language, once the device has the labels in that language. */
-  private prepareLocalizer(): CachedLocalizer {
-    const source = this.localization.getLocalizer();
-    if (this.localizer?.source !== source) {
-      this.localizer = createCachedLocalizer(source);
-      this.sendLabels(this.localizer);
+  private prepareLocalizer(): Localizer {
+    const localizer = this.localization.getLocalizer();
+    if (this.localizer !== localizer) {
+      this.localizer = localizer;
+      this.sendLabels(localizer);
     }
-    return this.localizer;
+    return localizer;
   }
 
-  private sendLabels({ t }: CachedLocalizer): void {
+  private sendLabels({ t }: Localizer): void {
     this.holdWakeLock(
       this.device.notifier.setLabels({
         statusChannelName: t('notification.statusChannel'),
@@ -74,7 +74,7 @@ export class NotificationUpdater {
     );
   }
 
-  private updateStatus(localizer: CachedLocalizer, runPositions: string): void {
+  private updateStatus(localizer: Localizer, runPositions: string): void {
     const schedules = this.stores.schedules.getValue();
     const alarms = this.stores.alarms.getValue();
     const { runs, timingTest } = this.stores.runs.getValue();
@@ -96,7 +96,7 @@ export class NotificationUpdater {
   }
 
   private updateReminders(
-    localizer: CachedLocalizer,
+    localizer: Localizer,
     nextStarts: ReadonlyMap<string, number>,
     runPositions: string,
   ): void {

@@ -1,3 +1,4 @@
+import type { Localizer } from '@/i18n/localizer';
 import { getPeriod, type Schedule } from '@/models/schedule';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { DAY_MS, MINUTE_MS, SECOND_MS, type TimeZone } from '@/scheduling/localTime';
@@ -6,7 +7,6 @@ import { createRun } from '@/scheduling/runTransitions';
 import { getNextPosition, getPeriodSpan, type RunPosition } from '@/scheduling/timeline';
 
 import type { Reminder } from '../device';
-import type { CachedLocalizer } from './cachedLocalizer';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
@@ -58,10 +58,7 @@ function listPeriodEnds({ run, schedule }: ActiveRun, maxCount: number): PeriodE
 }
 
 /** Where the app starts by itself: a reminder appears only if a start has not happened after a minute. */
-export function createFailureReminders(
-  nextStarts: readonly PlannedStart[],
-  { t }: CachedLocalizer,
-): Reminder[] {
+export function createFailureReminders(nextStarts: readonly PlannedStart[], { t }: Localizer): Reminder[] {
   return nextStarts.map((start) =>
     createReminder(
       'start',
@@ -78,7 +75,7 @@ export function createEventReminders(
   nextStarts: readonly PlannedStart[],
   activeRuns: readonly ActiveRun[],
   zone: TimeZone,
-  { t }: CachedLocalizer,
+  { t }: Localizer,
 ): Reminder[] {
   const laterStarts = nextStarts.flatMap(({ schedule, dueAt }) =>
     listStarts(schedule, dueAt, dueAt + START_HORIZON_MS, zone).map((startAt) => ({

@@ -1,16 +1,16 @@
 import { joinDetails } from '@/i18n/formatter';
+import type { Localizer } from '@/i18n/localizer';
 import type { Alarm } from '@/models/alarm';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { findRingingAlarm } from '@/scheduling/alarms';
 import { getPeriodSpan } from '@/scheduling/timeline';
 
 import type { NotificationActionId, StatusNotification } from '../device';
-import type { CachedLocalizer } from './cachedLocalizer';
 
 /** An expanded notification shows about this many lines of each kind. */
 const MAX_LISTED_COUNT = 4;
 
-function describeRun({ run, schedule }: ActiveRun, { t, formatter }: CachedLocalizer): string {
+function describeRun({ run, schedule }: ActiveRun, { t, formatter }: Localizer): string {
   const { period, endAt } = getPeriodSpan(run, schedule);
   const name = joinDetails([
     schedule.name,
@@ -34,7 +34,7 @@ function listActionIds(activeRuns: readonly ActiveRun[], isAlarmRinging: boolean
 export function createStatusNotification(
   activeRuns: readonly ActiveRun[],
   alarms: readonly Alarm[],
-  localizer: CachedLocalizer,
+  localizer: Localizer,
 ): StatusNotification | null {
   if (activeRuns.length === 0 && alarms.length === 0) return null;
   const { t, formatter } = localizer;
@@ -74,7 +74,7 @@ export function createStatusNotification(
   };
 }
 
-export function createTestNotification({ t }: CachedLocalizer): StatusNotification {
+export function createTestNotification({ t }: Localizer): StatusNotification {
   return {
     title: t('reliability.test.title'),
     body: '',
