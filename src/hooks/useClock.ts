@@ -3,13 +3,9 @@ import { use, useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/appContext';
 import type { Run } from '@/models/run';
-import { type LocalTime, MINUTE_MS, SECOND_MS, toLocalTime } from '@/scheduling/localTime';
+import { floorToInterval, type LocalTime, MINUTE_MS, SECOND_MS, toLocalTime } from '@/scheduling/localTime';
 
 const UTC = { getUtcOffsetMinutes: () => 0 };
-
-function floorToInterval(epochMs: number, intervalMs: number, anchorAt = 0): number {
-  return anchorAt + Math.floor((epochMs - anchorAt) / intervalMs) * intervalMs;
-}
 
 /**
  * Evaluates `getValue` at each `anchorAt + k * intervalMs`, and renders when the result changes. No

@@ -8,6 +8,10 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function truncateText(text: string, maxCodePointCount: number): string {
+  return Array.from(text).slice(0, maxCodePointCount).join('');
+}
+
 /** Returns a schema that trims a string and limits it to `maxLength` code points. */
 export function createTextSchema(maxLength: number, messageKey: string): z.ZodMiniString<string> {
   return z.string().check(

@@ -78,6 +78,11 @@ export function isQuickTimer(schedule: Schedule): boolean {
   return schedule.quickTimerType !== null;
 }
 
+/** Returns the schedules that count toward the limit and are backed up. */
+export function excludeQuickTimers(schedules: readonly Schedule[]): Schedule[] {
+  return schedules.filter((schedule) => !isQuickTimer(schedule));
+}
+
 export function sumDurationSec(periods: readonly Period[]): number {
   return periods.reduce((totalSec, period) => totalSec + period.durationSec, 0);
 }

@@ -1,5 +1,5 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, floorToInterval, MINUTE_MS } from '@/scheduling/localTime';
+
 /** Every zone changes its offset at a multiple of 15 minutes UTC. */
 const TRANSITION_RESOLUTION_MS = 15 * MINUTE_MS;
 /** More than the days and transition instants that one reconciliation looks up. */
@@ -16,10 +16,12 @@ export class DeviceTimeZone {
 
   /** Returns local time minus UTC at `epochMs`. */
   getUtcOffsetMinutes(epochMs: number): number {
-    const dayStartedAt = roundDown(epochMs, DAY_MS);
+    const dayStartedAt = floorToInterval(epochMs, DAY_MS);
     const initialOffset = this.getCachedOffset(dayStartedAt);
     const hasTransition = initialOffset !== this.getCachedOffset(dayStartedAt + DAY_MS);
-    return hasTransition ? this.getCachedOffset(roundDown(epochMs, TRANSITION_RESOLUTION_MS)) : initialOffset;
+    return hasTransition
+      ? this.getCachedOffset(floorToInterval(epochMs, TRANSITION_RESOLUTION_MS))
+      : initialOffset;
   }
 
   /** Makes later calls use the zone that the device has then. */
@@ -64,8 +66,4 @@ function readOffsetMinutes(formatter: Intl.DateTimeFormat, epochMs: number): num
     getField('minute'),
   );
   return (wallTimeMs - epochMs) / MINUTE_MS;
-}
-
-function roundDown(epochMs: number, stepMs: number): number {
-  return Math.floor(epochMs / stepMs) * stepMs;
 }

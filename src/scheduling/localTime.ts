@@ -16,6 +16,10 @@ export interface LocalTime {
   second: number;
 }
 
+export function floorToInterval(epochMs: number, intervalMs: number, anchorAt = 0): number {
+  return anchorAt + Math.floor((epochMs - anchorAt) / intervalMs) * intervalMs;
+}
+
 // Only the UTC methods of Date appear here: on Hermes its local methods keep the previous time zone.
 
 export function toLocalTime(epochMs: number, zone: TimeZone): LocalTime {

@@ -7,6 +7,7 @@ import {
 import { clearUnusedSoundIds, createDefaultPeriod } from '@/models/period';
 import {
   createDefaultSchedule,
+  excludeQuickTimers,
   hasTimetableChanged,
   isQuickTimer,
   type Schedule,
@@ -33,7 +34,7 @@ export class ScheduleService {
 
   /** Throws if no further schedule can be saved. */
   assertBelowLimit(): void {
-    const savedCount = this.stores.schedules.getValue().filter((schedule) => !isQuickTimer(schedule)).length;
+    const savedCount = excludeQuickTimers(this.stores.schedules.getValue()).length;
     if (savedCount >= MAX_SCHEDULE_COUNT) {
       throw new LocalizedError('errors.scheduleLimit', { limit: MAX_SCHEDULE_COUNT });
     }

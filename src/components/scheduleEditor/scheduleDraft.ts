@@ -1,5 +1,5 @@
 import { createScheduleFromTemplate } from '@/i18n/templates';
-import { countCodePoints } from '@/models/fields';
+import { countCodePoints, truncateText } from '@/models/fields';
 import { MAX_NAME_LENGTH } from '@/models/limits';
 import { createDefaultPeriod } from '@/models/period';
 import { createDefaultSchedule, type Schedule, scheduleSchema } from '@/models/schedule';
@@ -28,9 +28,7 @@ export function createDraft(source: ScheduleSource, { device, stores, localizati
     ...saved,
     id: createId(),
     name: t('scheduleEditor.copyName', {
-      name: Array.from(saved.name)
-        .slice(0, MAX_NAME_LENGTH - suffixLength)
-        .join(''),
+      name: truncateText(saved.name, MAX_NAME_LENGTH - suffixLength),
     }),
     active: saved.kind === 'planned',
     skippedDate: null,

@@ -1,4 +1,4 @@
-import { isQuickTimer } from '@/models/schedule';
+import { excludeQuickTimers } from '@/models/schedule';
 import { toLocalTime } from '@/scheduling/localTime';
 
 import type { ByteReader } from '../device';
@@ -107,7 +107,7 @@ export class BackupService {
     const { device, stores, soundDirectory } = this.dependencies;
     const missingSounds = await soundDirectory.findMissingSounds();
     const data = {
-      schedules: stores.schedules.getValue().filter((schedule) => !isQuickTimer(schedule)),
+      schedules: excludeQuickTimers(stores.schedules.getValue()),
       sounds: stores.sounds.getValue().filter((sound) => !missingSounds.some(({ id }) => id === sound.id)),
       settings: stores.settings.getValue(),
     };

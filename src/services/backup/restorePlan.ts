@@ -1,5 +1,5 @@
 import { MAX_SCHEDULE_COUNT, MAX_SOUND_COUNT } from '@/models/limits';
-import { isQuickTimer, type Schedule } from '@/models/schedule';
+import { excludeQuickTimers, type Schedule } from '@/models/schedule';
 import { type Sound, SOUND_DIRECTORY } from '@/models/sound';
 
 import { LocalizedError } from '../localizedError';
@@ -12,7 +12,7 @@ export function selectNewSchedules(backup: ValidatedBackup, storedSchedules: Sch
   const newSchedules = backup.schedules.filter(
     ({ id }) => !storedSchedules.some((stored) => stored.id === id),
   );
-  const savedCount = storedSchedules.filter((schedule) => !isQuickTimer(schedule)).length;
+  const savedCount = excludeQuickTimers(storedSchedules).length;
   if (savedCount + newSchedules.length > MAX_SCHEDULE_COUNT) {
     throw new LocalizedError('errors.backupScheduleLimit', { limit: MAX_SCHEDULE_COUNT });
   }

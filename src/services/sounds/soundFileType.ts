@@ -1,3 +1,4 @@
+import { truncateText } from '@/models/fields';
 import { MAX_NAME_LENGTH } from '@/models/limits';
 
 import type { ByteReader, PickedFile } from '../device';
@@ -77,6 +78,6 @@ export async function resolveExtension(reader: ByteReader, { name, mimeType }: P
 export function deriveSoundName(fileName: string): string {
   const stem = findFormatByFileName(fileName) ? fileName.slice(0, fileName.lastIndexOf('.')) : fileName;
   // iOS reports decomposed names, in which an accent would count as a code point of its own.
-  const codePoints = Array.from(stem.normalize('NFC').replace(/\s+/g, ' ').trim());
-  return codePoints.slice(0, MAX_NAME_LENGTH).join('').trimEnd();
+  const name = stem.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return truncateText(name, MAX_NAME_LENGTH).trimEnd();
 }
