@@ -36,10 +36,10 @@ export async function renderApp(options?: LaunchOptions) {
     MagicTapView: View,
     announceText: (text: string) => announcements.push(text),
     setAppearance: jest.fn(),
-    focusView: (view: object) =>
-      focusedLabels.push(
-        Reflect.get(view, 'props')['aria-label'] ?? Reflect.get(view, 'props').accessibilityLabel,
-      ),
+    focusView: (view: object) => {
+      const props = Reflect.get(view, 'props');
+      focusedLabels.push(props['aria-label'] ?? props.accessibilityLabel);
+    },
   };
   render(
     <Profiler id="app" onRender={onCommit}>
@@ -50,6 +50,8 @@ export async function renderApp(options?: LaunchOptions) {
   const advanceTime = (durationMs: number) => applyChange(() => app.clock.advanceTime(durationMs));
   return { ...app, announcements, focusedLabels, onCommit, advanceTime };
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 /** Matches a label that is `name`, or begins with `name` and a comma. */
 function createLabelPattern(name: string) {
@@ -68,17 +70,17 @@ export function getLabel(name: string): string {
   return getControl(name).props.accessibilityLabel;
 }
 
-export function press(name: string, role: Role = 'button') {
+export function pressControl(name: string, role: Role = 'button') {
   const control = getControl(name, role);
   return applyChange(() => void fireEvent.press(control));
 }
 
 export async function pressButtons(...names: string[]) {
-  for (const name of names) await press(name);
+  for (const name of names) await pressControl(name);
 }
 
 /** Presses twice before the app can render or finish a write. */
-export function pressTwice(name: string, role: Role = 'button') {
+export function pressControlTwice(name: string, role: Role = 'button') {
   const control = getControl(name, role);
   return applyChange(() => {
     fireEvent.press(control);
@@ -92,20 +94,20 @@ export function enterText(label: string, text: string) {
 }
 
 export async function selectOption(fieldLabel: string, optionLabel: string) {
-  await press(fieldLabel);
-  await press(optionLabel, 'radio');
+  await pressControl(fieldLabel);
+  await pressControl(optionLabel, 'radio');
 }
 
 export async function pickDateTime(fieldLabel: string, value: string) {
-  await press(fieldLabel);
+  await pressControl(fieldLabel);
   await enterText(`${fieldLabel} picker`, value);
 }
 
-export function performAction(name: string, actionName: string, role: Role = 'button') {
+export function performAccessibilityAction(name: string, actionName: string, role: Role = 'button') {
   const control = getControl(name, role);
   return applyChange(() => void fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
 export function openManualTab() {
-  return press('Manual', /^(tab|button)$/);
+  return pressControl('Manual', /^(tab|button)$/);
 }

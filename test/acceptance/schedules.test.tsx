@@ -7,8 +7,8 @@ import {
   getLabel,
   openManualTab,
   pickDateTime,
-  press,
   pressButtons,
+  pressControl,
   renderApp,
 } from '@test/renderApp';
 
@@ -23,12 +23,12 @@ describe('check 1: create the first schedule', () => {
   it('lists a saved schedule as active', async () => {
     await renderApp();
 
-    await press('Create a schedule');
+    await pressControl('Create a schedule');
     await enterText('Name', 'Evening');
     await pickDateTime('Start time', '15:00');
-    await press('Period 1');
+    await pressControl('Period 1');
     await enterText('Minutes', '120');
-    await press('Remaining', 'radio');
+    await pressControl('Remaining', 'radio');
     await enterText('Every', '10');
     await pressButtons('Save', 'Save');
 
@@ -59,7 +59,7 @@ describe('check 3: manual countdown', () => {
   async function runLunch() {
     const app = await renderApp({ schedules: [buildManualSchedule('Lunch', [{ durationSec: 420 }])] });
     await openManualTab();
-    await press('Lunch', 'switch');
+    await pressControl('Lunch', 'switch');
     await app.advanceTime(425_000);
     return app;
   }
@@ -94,8 +94,8 @@ describe('check 7: simultaneous runs', () => {
       schedules: [buildManualSchedule('Pasta', [{}]), buildManualSchedule('Sauce', [{ durationSec: 300 }])],
     });
     await openManualTab();
-    await press('Pasta', 'switch');
-    await press('Sauce', 'switch');
+    await pressControl('Pasta', 'switch');
+    await pressControl('Sauce', 'switch');
     return app;
   }
 
@@ -124,7 +124,7 @@ describe('check 8: validation', () => {
 
     await enterText('Minutes', '5');
     await enterText('Every', '10');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Frequency must not exceed duration');
   });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { parseBerlinTime } from '@test/builders';
-import { getControl, press, pressButtons, renderApp, selectOption } from '@test/renderApp';
+import { getControl, pressButtons, pressControl, renderApp, selectOption } from '@test/renderApp';
 
 describe('check 9: language', () => {
   async function testGermanVoice() {
     const app = await renderApp();
-    await press('Settings');
+    await pressControl('Settings');
     await selectOption('Spoken language', 'Deutsch');
-    await press('Test voice');
+    await pressControl('Test voice');
     return app;
   }
 
@@ -39,7 +39,7 @@ describe('check 10: missing voice data', () => {
 describe('check 11: landscape display', () => {
   async function openClockDisplay() {
     const app = await renderApp({ now: parseBerlinTime('13:05:41.600') });
-    await press('Clock display');
+    await pressControl('Clock display');
     return app;
   }
 
@@ -64,7 +64,7 @@ describe('check 11: landscape display', () => {
   it('speaks the time on a tap', async () => {
     const { speaker } = await openClockDisplay();
 
-    await press('13:05');
+    await pressControl('13:05');
 
     expect(speaker.spokenTexts).toEqual(['It is 13 oh 5']);
   });

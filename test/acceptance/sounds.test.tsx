@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildManualSchedule, buildSound, parseBerlinTime } from '@test/builders';
 import { createSoundBytes } from '@test/fakes/fakeFiles';
-import { enterText, openManualTab, press, pressButtons, renderApp, selectOption } from '@test/renderApp';
+import {
+  enterText,
+  openManualTab,
+  pressButtons,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '@test/renderApp';
 
 async function openPeriodOfTea() {
   const app = await renderApp({ schedules: [buildManualSchedule('Tea', [{ durationSec: 120 }])] });
@@ -12,7 +19,7 @@ async function openPeriodOfTea() {
 
 async function saveAndStartTea() {
   await pressButtons('Save', 'Save');
-  await press('Tea', 'switch');
+  await pressControl('Tea', 'switch');
 }
 
 describe('check 4: alarm finish', () => {
@@ -37,7 +44,7 @@ describe('check 4: alarm finish', () => {
   it('stops when it is dismissed', async () => {
     const { log } = await ringImportedAlarm();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(log.listEvents('alarmStop')).toMatchObject([{ epochMs: parseBerlinTime('12:02:10') }]);
   });
@@ -54,7 +61,7 @@ describe('check 4: alarm finish', () => {
 describe('check 5: pre-sound and custom message', () => {
   it('plays the sound and then speaks the message at each announcement', async () => {
     const { log, advanceTime } = await openPeriodOfTea();
-    await press('Message', 'radio');
+    await pressControl('Message', 'radio');
     await enterText('Message to speak', 'Stretch now');
     await selectOption('Sound before each announcement', 'Soft chime');
     log.events = [];
@@ -74,7 +81,7 @@ describe('check 5: pre-sound and custom message', () => {
 describe('check 6: own record', () => {
   it('plays a new recording at each interval', async () => {
     const { log, advanceTime } = await openPeriodOfTea();
-    await press('Own record', 'radio');
+    await pressControl('Own record', 'radio');
     await pressButtons('Record', 'Record');
     await advanceTime(5000);
     await pressButtons('Stop', 'Save');

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { buildManualSchedule, parseBerlinTime } from '@test/builders';
-import { enterText, openManualTab, press, queryControl, renderApp } from '@test/renderApp';
+import { enterText, openManualTab, pressControl, queryControl, renderApp } from '@test/renderApp';
 
 /** Starts two-minute schedules that end with an alarm at 12:02. */
-async function startDishes(...names: string[]) {
+async function startAlarmSchedules(...names: string[]) {
   const schedules = names.map((name) =>
     buildManualSchedule(name, [{ durationSec: 120, finishEvent: 'alarm' }]),
   );
   const app = await renderApp({ schedules });
   await openManualTab();
-  for (const name of names) await press(name, 'switch');
+  for (const name of names) await pressControl(name, 'switch');
   return app;
 }
 
-it('names its schedule', async () => {
-  const { advanceTime } = await startDishes('Pasta');
+it('shows the name of its schedule', async () => {
+  const { advanceTime } = await startAlarmSchedules('Pasta');
 
   await advanceTime(120_000);
 
@@ -22,18 +22,18 @@ it('names its schedule', async () => {
 });
 
 it('appears above an open dialog and leaves its text intact', async () => {
-  const { advanceTime } = await startDishes('Pasta');
-  await press('Other duration');
+  const { advanceTime } = await startAlarmSchedules('Pasta');
+  await pressControl('Other duration');
   await enterText('Minutes', '42');
 
   await advanceTime(120_000);
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('42');
 });
 
 it('closes by itself after 60 seconds', async () => {
-  const { advanceTime } = await startDishes('Pasta');
+  const { advanceTime } = await startAlarmSchedules('Pasta');
   await advanceTime(120_000);
 
   await advanceTime(60_000);
@@ -43,13 +43,13 @@ it('closes by itself after 60 seconds', async () => {
 
 describe('Snooze', () => {
   async function snoozePasta() {
-    const app = await startDishes('Pasta');
+    const app = await startAlarmSchedules('Pasta');
     await app.advanceTime(120_000);
-    await press('Snooze');
+    await pressControl('Snooze');
     return app;
   }
 
-  it('shows when the alarm returns', async () => {
+  it('shows when the alarm rings again', async () => {
     await snoozePasta();
 
     expect(screen.getByText('Pasta rings again at 12:07')).toBeVisible();
@@ -66,15 +66,15 @@ describe('Snooze', () => {
   it('can be dismissed from Home', async () => {
     const { device } = await snoozePasta();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(device.wakeUpTimer.armedAt).toBeNull();
   });
 });
 
-describe('three dishes at once', () => {
+describe('three simultaneous runs', () => {
   it('are named in their announcements', async () => {
-    const { speaker, advanceTime } = await startDishes('Pasta', 'Sauce', 'Bread');
+    const { speaker, advanceTime } = await startAlarmSchedules('Pasta', 'Sauce', 'Bread');
 
     await advanceTime(70_000);
 
@@ -86,33 +86,33 @@ describe('three dishes at once', () => {
   });
 
   it('are named before their alarms, which ring in turn', async () => {
-    const { log, advanceTime } = await startDishes('Pasta', 'Sauce', 'Bread');
+    const { log, advanceTime } = await startAlarmSchedules('Pasta', 'Sauce', 'Bread');
     await advanceTime(119_000);
     log.events = [];
 
     for (let alarmIndex = 0; alarmIndex < 3; alarmIndex += 1) {
       await advanceTime(5000);
-      await press('Dismiss');
+      await pressControl('Dismiss');
     }
 
-    const ringing = ['alarmStart: rising_alarm.wav', 'alarmStop: rising_alarm.wav'];
+    const alarmEvents = ['alarmStart: rising_alarm.wav', 'alarmStop: rising_alarm.wav'];
     expect(log.listAudio()).toEqual([
       'Pasta finished',
-      ...ringing,
+      ...alarmEvents,
       'Sauce finished',
-      ...ringing,
+      ...alarmEvents,
       'Bread finished',
-      ...ringing,
+      ...alarmEvents,
     ]);
   });
 
   it('lose only one alarm to a double tap on Dismiss', async () => {
-    const { advanceTime } = await startDishes('Pasta', 'Sauce', 'Bread');
+    const { advanceTime } = await startAlarmSchedules('Pasta', 'Sauce', 'Bread');
     await advanceTime(120_000);
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await advanceTime(150);
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.getByRole('heading', { name: 'Sauce' })).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlannedSchedule, buildSound, parseBerlinTime } from '@test/builders';
-import { getControl, press, pressButtons, renderApp } from '@test/renderApp';
+import { getControl, pressButtons, pressControl, renderApp } from '@test/renderApp';
 
 async function exportBackup() {
   const { device, advanceTime } = await renderApp({
@@ -14,7 +14,7 @@ async function exportBackup() {
   return device.fileDialogs.sharedBytes ?? new Uint8Array();
 }
 
-async function openOnFreshInstall(bytes: Uint8Array) {
+async function openBackupOnFreshInstall(bytes: Uint8Array) {
   const app = await renderApp();
   app.device.fileDialogs.selection = { name: 'backup.zip', bytes };
   await pressButtons('Settings', 'Restore a backup');
@@ -23,50 +23,50 @@ async function openOnFreshInstall(bytes: Uint8Array) {
 }
 
 it('shows what a backup contains', async () => {
-  await openOnFreshInstall(await exportBackup());
+  await openBackupOnFreshInstall(await exportBackup());
 
   expect(screen.getByText('Schedules: 1, of which new: 1')).toBeVisible();
   expect(screen.getByText('Sounds: 1, of which new: 1')).toBeVisible();
 });
 
 it('arms a restored schedule, which plays its recording', async () => {
-  const { log, advanceTime } = await openOnFreshInstall(await exportBackup());
+  const { log, advanceTime } = await openBackupOnFreshInstall(await exportBackup());
 
-  await press('Restore');
+  await pressControl('Restore');
   await advanceTime(3_600_000);
 
   expect(log.listEvents('sound')).toMatchObject([{ epochMs: parseBerlinTime('13:00'), text: 'go.mp3' }]);
 });
 
 it('changes nothing on Cancel', async () => {
-  const { services } = await openOnFreshInstall(await exportBackup());
+  const { services } = await openBackupOnFreshInstall(await exportBackup());
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(services.stores.schedules.getValue()).toEqual([]);
 });
 
 it('keeps the settings by default', async () => {
-  const { advanceTime } = await openOnFreshInstall(await exportBackup());
+  const { advanceTime } = await openBackupOnFreshInstall(await exportBackup());
 
-  await press('Restore');
+  await pressControl('Restore');
   await advanceTime(0);
 
   expect(getControl('Vibrate', 'switch')).not.toBeChecked();
 });
 
 it('replaces the settings on confirmation', async () => {
-  const { advanceTime } = await openOnFreshInstall(await exportBackup());
+  const { advanceTime } = await openBackupOnFreshInstall(await exportBackup());
 
-  await press('Also replace my settings', 'switch');
-  await press('Restore');
+  await pressControl('Also replace my settings', 'switch');
+  await pressControl('Restore');
   await advanceTime(0);
 
   expect(getControl('Vibrate', 'switch')).toBeChecked();
 });
 
 it('refuses a truncated backup', async () => {
-  await openOnFreshInstall((await exportBackup()).slice(0, -40));
+  await openBackupOnFreshInstall((await exportBackup()).slice(0, -40));
 
   expect(screen.getByText('That backup is incomplete or damaged. Nothing was changed.')).toBeOnTheScreen();
 });

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { buildEveningSchedule, buildManualSchedule } from '@test/builders';
 import { listTimedSpeech } from '@test/launchApp';
-import { getControl, openManualTab, press, pressButtons, renderApp } from '@test/renderApp';
+import { getControl, openManualTab, pressButtons, pressControl, renderApp } from '@test/renderApp';
 
-describe('an engine that hangs for 45 seconds, with announcements every 10', () => {
+describe('an engine that hangs for 45 seconds, with announcements every 10 seconds', () => {
   async function hangEngine() {
     const app = await renderApp({
       schedules: [buildManualSchedule('Plank', [{ mode: 'elapsed', frequencySec: 10 }])],
     });
     app.speaker.state = 'hanging';
     await openManualTab();
-    await press('Plank', 'switch');
+    await pressControl('Plank', 'switch');
     await app.advanceTime(45_000);
     app.speaker.state = 'ready';
     return app;
@@ -28,7 +28,7 @@ describe('an engine that hangs for 45 seconds, with announcements every 10', () 
     expect(screen.getByText(/^The voice engine is not responding/)).toBeVisible();
   });
 
-  it('then speaks only the current value', async () => {
+  it('speaks only the current value after it recovers', async () => {
     const { device, advanceTime } = await hangEngine();
 
     await advanceTime(10_000);
@@ -55,7 +55,7 @@ it.each([
 });
 
 describe('a failed read', () => {
-  async function failRead() {
+  async function renderWithUnreadableSchedule() {
     const evening = buildEveningSchedule();
     const key = `schedule:${evening.id}`;
     const app = await renderApp({
@@ -66,39 +66,55 @@ describe('a failed read', () => {
   }
 
   it('shows the banner', async () => {
-    await failRead();
+    await renderWithUnreadableSchedule();
 
     expect(screen.getByText(/^Some saved data could not be read/)).toBeVisible();
   });
 
-  it('brings the schedule back when a retry succeeds', async () => {
-    const { device } = await failRead();
+  it('loads the schedule when a retry succeeds', async () => {
+    const { device } = await renderWithUnreadableSchedule();
     device.storage.unreadableKeys.clear();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getControl('Evening', 'switch')).toBeChecked();
   });
 
-  it.each([
-    ['Cancel', true],
-    ['Reset', false],
-  ])('after Reset and "%s", keeps the value: %s', async (answer, isExpectedToRemain) => {
-    const { device, key } = await failRead();
+  it('keeps the stored value when Reset is cancelled', async () => {
+    const { device, key } = await renderWithUnreadableSchedule();
 
-    await pressButtons('Reset', answer);
+    await pressButtons('Reset', 'Cancel');
 
-    expect(device.storage.values.has(key)).toBe(isExpectedToRemain);
+    expect(device.storage.values.has(key)).toBe(true);
+  });
+
+  it('deletes the stored value when Reset is confirmed', async () => {
+    const { device, key } = await renderWithUnreadableSchedule();
+
+    await pressButtons('Reset', 'Reset');
+
+    expect(device.storage.values.has(key)).toBe(false);
   });
 });
 
-it('reports a failed write of a run, which still speaks', async () => {
-  const { device, speaker } = await renderApp();
-  device.storage.isWriteFailing = true;
+describe('a failed write of a run', () => {
+  async function startTimerWithFailingWrites() {
+    const app = await renderApp();
+    app.device.storage.isWriteFailing = true;
+    await openManualTab();
+    await pressControl('Start timer: 5 minutes');
+    return app;
+  }
 
-  await openManualTab();
-  await press('Start timer: 5 minutes');
+  it('shows the banner', async () => {
+    await startTimerWithFailingWrites();
 
-  expect(screen.getByText(/^Progress could not be saved/)).toBeVisible();
-  expect(speaker.spokenTexts).toEqual(['5 minutes remaining']);
+    expect(screen.getByText(/^Progress could not be saved/)).toBeVisible();
+  });
+
+  it('does not prevent speech', async () => {
+    const { speaker } = await startTimerWithFailingWrites();
+
+    expect(speaker.spokenTexts).toEqual(['5 minutes remaining']);
+  });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openManualTab, press, pressButtons, renderApp } from '@test/renderApp';
+import { openManualTab, pressButtons, pressControl, renderApp } from '@test/renderApp';
 
 /** Runs a five-minute timer, whose alarm nobody dismisses, and opens History. */
 async function openHistoryAfterTimer(timerLatencyMs = 0) {
@@ -7,7 +7,7 @@ async function openHistoryAfterTimer(timerLatencyMs = 0) {
     prepareDevice: ({ wakeUpTimer }) => (wakeUpTimer.latencyMs = timerLatencyMs),
   });
   await openManualTab();
-  await press('Start timer: 5 minutes');
+  await pressControl('Start timer: 5 minutes');
   await advanceTime(400_000);
   await pressButtons('Open menu', 'History');
 }
@@ -24,7 +24,7 @@ it.each([
 it('links a missed alarm to the reliability checks', async () => {
   await openHistoryAfterTimer();
 
-  await press('Timer 1, 12:05, Missed alarm, Why?');
+  await pressControl('Timer 1, 12:05, Missed alarm, Why?');
 
   expect(screen.getByRole('header', { name: 'Will it speak on time?' })).toBeVisible();
 });

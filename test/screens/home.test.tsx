@@ -5,8 +5,8 @@ import {
   getControl,
   getLabel,
   openManualTab,
-  press,
   pressButtons,
+  pressControl,
   queryControl,
   renderApp,
 } from '@test/renderApp';
@@ -15,7 +15,7 @@ describe('the summary card', () => {
   it('speaks the time with one tap from a fresh install', async () => {
     const { speaker } = await renderApp();
 
-    await press('Speak the time');
+    await pressControl('Speak the time');
 
     expect(speaker.spokenTexts).toEqual(['It is 12 hundred']);
   });
@@ -23,7 +23,7 @@ describe('the summary card', () => {
   it('shows the last announcement as text', async () => {
     await renderApp();
 
-    await press('Speak the time');
+    await pressControl('Speak the time');
 
     expect(screen.getByText('“It is 12 hundred”')).toBeVisible();
   });
@@ -49,7 +49,7 @@ describe('a planned card', () => {
   it('disarms the schedule when it is switched off', async () => {
     const { device } = await renderApp({ schedules: [buildEveningSchedule()] });
 
-    await press('Evening', 'switch');
+    await pressControl('Evening', 'switch');
 
     expect(device.wakeUpTimer.armedAt).toBeNull();
   });
@@ -57,7 +57,7 @@ describe('a planned card', () => {
   it('keeps the next start when the current run is stopped', async () => {
     await renderApp({ now: parseBerlinTime('15:30'), schedules: [buildEveningSchedule()] });
 
-    await press('Stop Evening');
+    await pressControl('Stop Evening');
 
     expect(getLabel('Evening')).toContain('Next start: Tomorrow');
   });
@@ -67,7 +67,7 @@ describe('a planned card', () => {
       schedules: [buildEveningSchedule({ repeat: 'once', onceDate: '2027-01-08', active: false })],
     });
 
-    await press('Evening', 'switch');
+    await pressControl('Evening', 'switch');
 
     expect(screen.getByText('That date and time have already passed. Choose a later one.')).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('a running manual card', () => {
   async function startLunch() {
     const app = await renderApp({ schedules: [buildManualSchedule('Lunch', [{ durationSec: 420 }])] });
     await openManualTab();
-    await press('Lunch', 'switch');
+    await pressControl('Lunch', 'switch');
     await app.advanceTime(48_000);
     return app;
   }
@@ -109,9 +109,9 @@ describe('a running manual card', () => {
   it('keeps its time during a pause', async () => {
     const { advanceTime } = await startLunch();
 
-    await press('Pause Lunch');
+    await pressControl('Pause Lunch');
     await advanceTime(90_000);
-    await press('Resume Lunch');
+    await pressControl('Resume Lunch');
 
     expect(getLabel('Show progress of Lunch')).toBe(
       'Show progress of Lunch, 6 minutes 12 seconds left, 48 seconds elapsed',
@@ -121,7 +121,7 @@ describe('a running manual card', () => {
   it('stops when it is switched off', async () => {
     await startLunch();
 
-    await press('Lunch', 'switch');
+    await pressControl('Lunch', 'switch');
 
     expect(queryControl('Show progress of Lunch')).toBeNull();
   });
@@ -154,7 +154,7 @@ describe('mute', () => {
     await pressButtons('Mute announcements', 'Mute for 1 hour', 'Unmute');
 
     await openManualTab();
-    await press('Start timer: 5 minutes');
+    await pressControl('Start timer: 5 minutes');
 
     expect(speaker.spokenTexts).toEqual(['5 minutes remaining']);
   });
@@ -173,7 +173,7 @@ describe('templates', () => {
     const app = await renderApp();
     await openManualTab();
     await pressButtons('Tabata', 'Save');
-    await press('Tabata', 'switch');
+    await pressControl('Tabata', 'switch');
     return app;
   }
 

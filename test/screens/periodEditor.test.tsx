@@ -5,13 +5,13 @@ import {
   applyChange,
   enterText,
   getLabel,
-  press,
   pressButtons,
+  pressControl,
   renderApp,
   selectOption,
 } from '@test/renderApp';
 
-async function openPeriod() {
+async function openPeriodEditor() {
   const app = await renderApp({
     schedules: [buildPlannedSchedule('Morning', '07:00', [{}])],
     sounds: [buildSound('Long gong', { durationMs: 12_000 })],
@@ -29,16 +29,16 @@ it.each([
   ['Minutes', ' １５ ', 900],
   ['Seconds', '90', 690],
   ['Seconds', '', 600],
-])('reads %s "%s" of a 10-minute period as %d seconds in all', async (field, text, expectedSec) => {
-  const { savePeriod } = await openPeriod();
+])('reads %s "%s" of a 10-minute period as a total of %d seconds', async (field, text, expectedSec) => {
+  const { savePeriod } = await openPeriodEditor();
 
   await enterText(field, text);
 
   expect((await savePeriod())?.durationSec).toBe(expectedSec);
 });
 
-it('shows 90 seconds as 1:30 when the field is left', async () => {
-  await openPeriod();
+it('shows 90 seconds as 1:30 when the field loses focus', async () => {
+  await openPeriodEditor();
   await enterText('Minutes', '');
   await enterText('Seconds', '90');
 
@@ -58,10 +58,10 @@ it.each([
   ['Label', '🍝'.repeat(41), 'A label can have at most 40 characters'],
   ['Finish message', 'x'.repeat(201), 'A message can have at most 200 characters'],
 ])('refuses invalid text in %s (case %#)', async (field, text, expectedMessage) => {
-  await openPeriod();
+  await openPeriodEditor();
 
   await enterText(field, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
@@ -69,19 +69,19 @@ it.each([
 it.each([
   ['Message', 'Enter the message to speak'],
   ['Own record', 'Choose or make a recording'],
-])('needs content in the mode "%s"', async (mode, expectedMessage) => {
-  await openPeriod();
+])('requires content in the mode "%s"', async (mode, expectedMessage) => {
+  await openPeriodEditor();
 
-  await press(mode, 'radio');
-  await press('Save');
+  await pressControl(mode, 'radio');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
 it('clears the frequency error when the duration is corrected', async () => {
-  await openPeriod();
+  await openPeriodEditor();
   await enterText('Every', '20');
-  await press('Save');
+  await pressControl('Save');
 
   await enterText('Minutes', '30');
 
@@ -89,7 +89,7 @@ it('clears the frequency error when the duration is corrected', async () => {
 });
 
 it('is not blocked by an invalid field that is no longer shown', async () => {
-  const { savePeriod } = await openPeriod();
+  const { savePeriod } = await openPeriodEditor();
   await selectOption('Finish event', 'Alarm');
   await enterText('Snooze delay', '99');
 
@@ -99,14 +99,14 @@ it('is not blocked by an invalid field that is no longer shown', async () => {
 });
 
 it('saves the finish options', async () => {
-  const { savePeriod } = await openPeriod();
+  const { savePeriod } = await openPeriodEditor();
 
   await selectOption('Finish event', 'Alarm');
   await selectOption('Alarm sound', 'Classic alarm');
   await enterText('Snooze delay', '45');
   await selectOption('Snooze unit', 'seconds');
   await enterText('Finish message', ' Go now ');
-  await press('Count 3, 2, 1', 'switch');
+  await pressControl('Count 3, 2, 1', 'switch');
 
   expect(await savePeriod()).toMatchObject({
     alarmSoundId: 'classic_alarm',
@@ -117,16 +117,16 @@ it('saves the finish options', async () => {
 });
 
 it('previews the unsaved values', async () => {
-  const { speaker } = await openPeriod();
+  const { speaker } = await openPeriodEditor();
 
   await enterText('Minutes', '25');
-  await press('Preview');
+  await pressControl('Preview');
 
   expect(speaker.spokenTexts).toEqual(['25 minutes remaining']);
 });
 
 it('says when a pre-sound will be cut', async () => {
-  await openPeriod();
+  await openPeriodEditor();
 
   await selectOption('Sound before each announcement', 'Long gong');
 
@@ -135,32 +135,52 @@ it('says when a pre-sound will be cut', async () => {
   ).toBeVisible();
 });
 
-it('returns from the Recorder with the recording selected and the draft intact', async () => {
-  const { advanceTime } = await openPeriod();
-  await enterText('Label', 'Stretch');
-  await selectOption('Finish event', 'Own record');
+describe('on return from the Recorder', () => {
+  async function recordWithUnsavedLabel() {
+    const { advanceTime } = await openPeriodEditor();
+    await enterText('Label', 'Stretch');
+    await selectOption('Finish event', 'Own record');
+    await pressButtons('Record', 'Record');
+    await advanceTime(2000);
+    await pressControl('Save');
+  }
 
-  await pressButtons('Record', 'Record');
-  await advanceTime(2000);
-  await press('Save');
+  it('selects the recording', async () => {
+    await recordWithUnsavedLabel();
 
-  expect(getLabel('Recording at the end')).toBe('Recording at the end, Recording 1');
-  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Stretch');
+    expect(getLabel('Recording at the end')).toBe('Recording at the end, Recording 1');
+  });
+
+  it('keeps the draft', async () => {
+    await recordWithUnsavedLabel();
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Stretch');
+  });
 });
 
-it('returns from the file picker with the sound selected and the draft intact', async () => {
-  const { device } = await openPeriod();
-  device.fileDialogs.selection = { name: '鐘 #1 100%.OGG', bytes: createSoundBytes(900) };
-  await enterText('Label', 'Stretch');
+describe('on return from the file picker', () => {
+  async function pickSoundWithUnsavedLabel() {
+    const { device } = await openPeriodEditor();
+    device.fileDialogs.selection = { name: '鐘 #1 100%.OGG', bytes: createSoundBytes(900) };
+    await enterText('Label', 'Stretch');
+    await pressButtons('Sound before each announcement', 'Pick sound');
+  }
 
-  await pressButtons('Sound before each announcement', 'Pick sound');
+  it('selects the sound', async () => {
+    await pickSoundWithUnsavedLabel();
 
-  expect(getLabel('Sound before each announcement')).toBe('Sound before each announcement, 鐘 #1 100%');
-  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Stretch');
+    expect(getLabel('Sound before each announcement')).toBe('Sound before each announcement, 鐘 #1 100%');
+  });
+
+  it('keeps the draft', async () => {
+    await pickSoundWithUnsavedLabel();
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Stretch');
+  });
 });
 
 it('adds no period when a new one is cancelled', async () => {
-  await openPeriod();
+  await openPeriodEditor();
 
   await pressButtons('Cancel', 'Add period', 'Cancel');
 
@@ -168,7 +188,7 @@ it('adds no period when a new one is cancelled', async () => {
 });
 
 it('appends a new period when it is saved', async () => {
-  await openPeriod();
+  await openPeriodEditor();
 
   await pressButtons('Cancel', 'Add period', 'Save');
 

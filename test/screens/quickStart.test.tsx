@@ -5,8 +5,8 @@ import {
   enterText,
   openManualTab,
   pickDateTime,
-  press,
   pressButtons,
+  pressControl,
   queryControl,
   renderApp,
   selectOption,
@@ -21,7 +21,7 @@ async function openQuickStart(time = '12:00') {
 it('starts a spoken timer with two taps from a fresh install', async () => {
   const { speaker } = await openQuickStart();
 
-  await press('Start timer: 10 minutes');
+  await pressControl('Start timer: 10 minutes');
 
   expect(speaker.spokenTexts).toEqual(['10 minutes remaining']);
 });
@@ -36,10 +36,10 @@ it('numbers a second timer', async () => {
 
 it('removes a timer when it ends', async () => {
   const { advanceTime } = await openQuickStart();
-  await press('Start timer: 1 minute');
+  await pressControl('Start timer: 1 minute');
 
   await advanceTime(61_000);
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(queryControl('Timer 1', 'switch')).toBeNull();
 });
@@ -47,9 +47,9 @@ it('removes a timer when it ends', async () => {
 it('starts a timer of another duration', async () => {
   const { speaker } = await openQuickStart();
 
-  await press('Other duration');
+  await pressControl('Other duration');
   await enterText('Hours', '2');
-  await press('Start');
+  await pressControl('Start');
 
   expect(speaker.spokenTexts).toEqual(['2 hours 15 minutes remaining']);
 });
@@ -60,9 +60,9 @@ it.each([
 ])('refuses "%s" hours', async (hours, expectedMessage) => {
   await openQuickStart();
 
-  await press('Other duration');
+  await pressControl('Other duration');
   await enterText('Hours', hours);
-  await press('Start');
+  await pressControl('Start');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
@@ -101,11 +101,11 @@ describe('"Since a time"', () => {
   it('counts up from an earlier moment', async () => {
     const { device, advanceTime } = await openQuickStart();
 
-    await press('Since a time');
-    await press('Earlier', 'radio');
+    await pressControl('Since a time');
+    await pressControl('Earlier', 'radio');
     await pickDateTime('Count from', '11:23');
     await selectOption('Announcements', 'every 10 minutes');
-    await press('Start');
+    await pressControl('Start');
     await advanceTime(180_000);
 
     expect(listTimedSpeech(device)).toEqual(['12:00:00 37 minutes elapsed', '12:03:00 40 minutes elapsed']);

@@ -5,8 +5,8 @@ import {
   applyChange,
   getControl,
   openManualTab,
-  press,
   pressButtons,
+  pressControl,
   queryControl,
   renderApp,
 } from '@test/renderApp';
@@ -18,25 +18,25 @@ const PROBLEMS = [
     title: 'Notifications',
     page: 'notifications',
     warning: NOTIFICATION_WARNING,
-    cause: (device: FakeDevice) => (device.systemSettings.notificationPermission = 'denied'),
+    causeProblem: (device: FakeDevice) => (device.systemSettings.notificationPermission = 'denied'),
   },
   {
     title: 'Exact alarms',
     page: 'exactAlarms',
     warning: /^Exact alarms are not allowed/,
-    cause: (device: FakeDevice) => (device.systemSettings.hasExactAlarms = false),
+    causeProblem: (device: FakeDevice) => (device.systemSettings.hasExactAlarms = false),
   },
   {
     title: 'Battery use',
     page: 'battery',
     warning: /^Battery use is restricted/,
-    cause: (device: FakeDevice) => (device.systemSettings.batteryUsage = 'restricted'),
+    causeProblem: (device: FakeDevice) => (device.systemSettings.batteryUsage = 'restricted'),
   },
   {
     title: 'Volume',
     page: 'sound',
     warning: /^The volume is at zero/,
-    cause: (device: FakeDevice) => (device.audioSession.volumes.media = 0),
+    causeProblem: (device: FakeDevice) => (device.audioSession.volumes.media = 0),
   },
 ];
 
@@ -44,15 +44,15 @@ function renderWithActiveSchedule(prepareDevice?: (device: FakeDevice) => void) 
   return renderApp({ schedules: [buildEveningSchedule()], prepareDevice });
 }
 
-describe.each(PROBLEMS)('a problem with "$title"', ({ title, page, warning, cause }) => {
+describe.each(PROBLEMS)('a problem with "$title"', ({ title, page, warning, causeProblem }) => {
   it('is shown on Home while a schedule is active', async () => {
-    await renderWithActiveSchedule(cause);
+    await renderWithActiveSchedule(causeProblem);
 
     expect(screen.getByText(warning)).toBeVisible();
   });
 
   it('links to its system setting', async () => {
-    const { device } = await renderWithActiveSchedule(cause);
+    const { device } = await renderWithActiveSchedule(causeProblem);
 
     await pressButtons('Fix', `Open settings, ${title}`);
 
@@ -61,7 +61,8 @@ describe.each(PROBLEMS)('a problem with "$title"', ({ title, page, warning, caus
 });
 
 describe('several problems', () => {
-  const causeAllProblems = (device: FakeDevice) => PROBLEMS.forEach(({ cause }) => cause(device));
+  const causeAllProblems = (device: FakeDevice) =>
+    PROBLEMS.forEach(({ causeProblem }) => causeProblem(device));
 
   it('share one banner', async () => {
     await renderWithActiveSchedule(causeAllProblems);
@@ -78,14 +79,14 @@ describe('several problems', () => {
   it('are counted in Settings', async () => {
     await renderApp({ prepareDevice: causeAllProblems });
 
-    await press('Settings');
+    await pressControl('Settings');
 
     expect(screen.getByText('4 things need your attention')).toBeVisible();
   });
 });
 
 describe('the notification permission', () => {
-  async function openFreshInstall() {
+  async function renderWithUndeterminedPermission() {
     const app = await renderApp({
       prepareDevice: ({ systemSettings }) => (systemSettings.notificationPermission = 'undetermined'),
     });
@@ -93,35 +94,43 @@ describe('the notification permission', () => {
     return app;
   }
 
+  async function denyPermissionDuringRun() {
+    const { device } = await renderWithUndeterminedPermission();
+    device.systemSettings.promptResponse = 'denied';
+    await pressButtons('Start timer: 5 minutes', 'Allow');
+  }
+
   it('is not offered before it is needed', async () => {
-    await openFreshInstall();
+    await renderWithUndeterminedPermission();
 
     expect(queryControl('Allow')).toBeNull();
   });
 
   it('is offered with a reason at the first run', async () => {
-    await openFreshInstall();
+    await renderWithUndeterminedPermission();
 
-    await press('Start timer: 5 minutes');
+    await pressControl('Start timer: 5 minutes');
 
     expect(screen.getByText(/^Allow notifications so that/)).toBeVisible();
   });
 
   it('is requested from the system on Allow', async () => {
-    const { device } = await openFreshInstall();
+    const { device } = await renderWithUndeterminedPermission();
 
     await pressButtons('Start timer: 5 minutes', 'Allow');
 
     expect(device.systemSettings.notificationPermission).toBe('granted');
   });
 
-  it('leaves the run going, with a warning, after a denial', async () => {
-    const { device } = await openFreshInstall();
-    device.systemSettings.promptResponse = 'denied';
-
-    await pressButtons('Start timer: 5 minutes', 'Allow');
+  it('does not stop the run when it is denied', async () => {
+    await denyPermissionDuringRun();
 
     expect(getControl('Timer 1', 'switch')).toBeChecked();
+  });
+
+  it('causes a warning when it is denied', async () => {
+    await denyPermissionDuringRun();
+
     expect(screen.getByText(NOTIFICATION_WARNING)).toBeVisible();
   });
 });
@@ -142,7 +151,7 @@ describe('the auto-start hint', () => {
   it('can be dismissed', async () => {
     await rebootPhone();
 
-    await press('Got it');
+    await pressControl('Got it');
 
     expect(screen.queryByText(/^Your phone restarted/)).toBeNull();
   });
@@ -158,7 +167,7 @@ it.each([
 });
 
 describe('"Test with the screen off"', () => {
-  async function runTest(prepareDevice: (device: FakeDevice) => void) {
+  async function runTimingTest(prepareDevice: (device: FakeDevice) => void) {
     const { advanceTime } = await renderApp({ prepareDevice });
     await pressButtons('Settings', 'Will it speak on time?', 'Test with the screen off');
     await advanceTime(90_000);
@@ -168,19 +177,19 @@ describe('"Test with the screen off"', () => {
     [200, 'The test was spoken on time, with a delay of 0.2 s.'],
     [12_500, 'The test was spoken 12.5 s late. Check the settings above.'],
   ])('reports a wake-up that is %d ms late', async (latencyMs, expectedText) => {
-    await runTest(({ wakeUpTimer }) => (wakeUpTimer.latencyMs = latencyMs));
+    await runTimingTest(({ wakeUpTimer }) => (wakeUpTimer.latencyMs = latencyMs));
 
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('counts an engine failure as a problem', async () => {
-    await runTest(({ speaker }) => (speaker.state = 'failing'));
+    await runTimingTest(({ speaker }) => (speaker.state = 'failing'));
 
     expect(screen.getByText('1 thing needs your attention')).toBeVisible();
   });
 
   it('reports an engine failure', async () => {
-    await runTest(({ speaker }) => (speaker.state = 'failing'));
+    await runTimingTest(({ speaker }) => (speaker.state = 'failing'));
 
     expect(screen.getByText(/^The test was not spoken/)).toBeVisible();
   });

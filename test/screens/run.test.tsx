@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildEveningSchedule, buildManualSchedule, parseBerlinTime } from '@test/builders';
-import { applyChange, getControl, openManualTab, press, queryControl, renderApp } from '@test/renderApp';
+import {
+  applyChange,
+  getControl,
+  openManualTab,
+  pressControl,
+  queryControl,
+  renderApp,
+} from '@test/renderApp';
 
 async function openPastaRun() {
   const periods = [
@@ -9,8 +16,8 @@ async function openPastaRun() {
   ];
   const app = await renderApp({ schedules: [buildManualSchedule('Pasta', periods)] });
   await openManualTab();
-  await press('Pasta', 'switch');
-  await press('Show progress of Pasta');
+  await pressControl('Pasta', 'switch');
+  await pressControl('Show progress of Pasta');
   await app.advanceTime(168_000);
   return app;
 }
@@ -33,7 +40,7 @@ it.each([
   const { speaker, log } = await openPastaRun();
   log.events = [];
 
-  await press(button);
+  await pressControl(button);
 
   expect(speaker.spokenTexts).toEqual([expectedText]);
 });
@@ -41,7 +48,7 @@ it.each([
 it('moves the end when a minute is added', async () => {
   await openPastaRun();
 
-  await press('Add 1 minute');
+  await pressControl('Add 1 minute');
 
   expect(screen.getByText('Ends at 12:12')).toBeVisible();
 });
@@ -49,7 +56,7 @@ it('moves the end when a minute is added', async () => {
 it('pauses the run', async () => {
   const { device } = await openPastaRun();
 
-  await press('Pause');
+  await pressControl('Pause');
 
   expect(device.notifier.status?.title).toBe('1 schedule paused');
 });
@@ -57,9 +64,17 @@ it('pauses the run', async () => {
 it('stops the run and returns to the list', async () => {
   await openPastaRun();
 
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(getControl('Pasta', 'switch')).not.toBeChecked();
+});
+
+it('opens Clock Display, which shows the period with its elapsed and remaining time', async () => {
+  await openPastaRun();
+
+  await pressControl('Clock display');
+
+  expect(screen.getByLabelText(/^Pasta, Boil/)).toHaveTextContent('Pasta · Boil2:48 elapsed · 6:12 left');
 });
 
 describe('a planned run opened from its notification', () => {
@@ -91,39 +106,11 @@ describe('a planned run opened from its notification', () => {
   });
 });
 
-describe('Clock Display', () => {
-  it('shows the running schedule and period with both times', async () => {
-    await openPastaRun();
-
-    await press('Clock display');
-
-    expect(screen.getByLabelText(/^Pasta, Boil/)).toHaveTextContent('Pasta · Boil2:48 elapsed · 6:12 left');
-  });
-
-  it('restores the display on exit', async () => {
-    const { device } = await renderApp();
-
-    await press('Clock display');
-    await press('Close');
-
-    expect(device.display.isInClockMode).toBe(false);
-  });
-
-  it('saves the next theme', async () => {
-    const { services } = await renderApp();
-
-    await press('Clock display');
-    await press('Change theme');
-
-    expect(services.stores.settings.getValue().theme).toBe('sunset');
-  });
-});
-
-describe('ticking', () => {
+describe('time updates', () => {
   it('renders nothing while another screen covers the run', async () => {
     const { onCommit, advanceTime } = await openPastaRun();
-    await press('Back');
-    await press('Settings');
+    await pressControl('Back');
+    await pressControl('Settings');
     onCommit.mockClear();
 
     await advanceTime(10_000);

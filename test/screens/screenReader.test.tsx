@@ -6,9 +6,9 @@ import {
   getControl,
   getLabel,
   openManualTab,
-  performAction,
-  press,
+  performAccessibilityAction,
   pressButtons,
+  pressControl,
   queryControl,
   renderApp,
 } from '@test/renderApp';
@@ -18,7 +18,7 @@ async function startTea() {
     schedules: [buildManualSchedule('Tea', [{ durationSec: 120, finishEvent: 'alarm' }])],
   });
   await openManualTab();
-  await press('Tea', 'switch');
+  await pressControl('Tea', 'switch');
   return app;
 }
 
@@ -45,9 +45,9 @@ describe('focus', () => {
     const { focusedLabels, advanceTime } = await renderApp();
     await pressButtons('Create a schedule', 'Period 1');
     await enterText('Every', '99');
-    await press('Message', 'radio');
+    await pressControl('Message', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
     await applyChange(() => jest.advanceTimersByTime(0));
     await advanceTime(500);
 
@@ -75,7 +75,7 @@ describe('focus', () => {
   it('cannot reach the screen below a dialog', async () => {
     await renderApp();
 
-    await press('Mute announcements');
+    await pressControl('Mute announcements');
 
     expect(queryControl('Speak the time')).toBeNull();
   });
@@ -107,11 +107,11 @@ describe('announcements', () => {
     const { announcements, advanceTime } = await startTea();
     await advanceTime(70_000);
 
-    await press('Pause Tea');
+    await pressControl('Pause Tea');
     await advanceTime(500);
-    await press('Resume Tea');
+    await pressControl('Resume Tea');
     await advanceTime(500);
-    await press('Tea', 'switch');
+    await pressControl('Tea', 'switch');
     await advanceTime(500);
 
     expect(announcements).toEqual(['Tea started', 'Tea paused', 'Tea resumed', 'Tea stopped']);
@@ -131,16 +131,16 @@ describe('actions', () => {
   it('skip the next start from a card', async () => {
     await renderApp({ schedules: [buildEveningSchedule()] });
 
-    await performAction('Evening', 'Skip next');
+    await performAccessibilityAction('Evening', 'Skip next');
 
     expect(getLabel('Evening')).toContain('Skipped: Today');
   });
 
   it('move a period from its row', async () => {
     const { announcements, advanceTime } = await renderApp();
-    await press('Morning routine');
+    await pressControl('Morning routine');
 
-    await performAction('Shower', 'Move down');
+    await performAccessibilityAction('Shower', 'Move down');
     await advanceTime(500);
 
     expect(announcements).toEqual(['Moved to position 2 of 3']);
@@ -151,9 +151,9 @@ describe('actions', () => {
     ['decrement', '0.9×'],
   ])('%s a stepper', async (actionName, expectedText) => {
     await renderApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await performAction('Speech rate', actionName, 'adjustable');
+    await performAccessibilityAction('Speech rate', actionName, 'adjustable');
 
     expect(getControl('Speech rate', 'adjustable')).toHaveAccessibilityValue({ text: expectedText });
   });

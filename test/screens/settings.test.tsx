@@ -4,8 +4,8 @@ import type { FakeDevice } from '@test/fakes/fakeDevice';
 import {
   applyChange,
   getControl,
-  press,
   pressButtons,
+  pressControl,
   queryControl,
   renderApp,
   selectOption,
@@ -13,7 +13,7 @@ import {
 
 async function openSettings(prepareDevice?: (device: FakeDevice) => void) {
   const app = await renderApp({ prepareDevice });
-  await press('Settings');
+  await pressControl('Settings');
   return app;
 }
 
@@ -33,7 +33,7 @@ it.each([
   );
 
   await selectOption(setting, option);
-  await press('Test voice');
+  await pressControl('Test voice');
 
   expect(speaker.lastOptions).toMatchObject(expectedOptions);
 });
@@ -53,7 +53,7 @@ it.each([
 ])('saves the switch "%s"', async (name, expectedSettings) => {
   const { services } = await openSettings();
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
 
   expect(services.stores.settings.getValue()).toMatchObject(expectedSettings);
 });
@@ -69,23 +69,23 @@ it.each([
   expect(services.stores.settings.getValue()).toMatchObject(expectedSettings);
 });
 
-it('leaves a switch as it was when the write fails', async () => {
+it('leaves a switch unchanged when the write fails', async () => {
   const { device } = await openSettings();
   device.storage.isWriteFailing = true;
 
-  await press('Vibrate', 'switch');
+  await pressControl('Vibrate', 'switch');
 
   expect(getControl('Vibrate', 'switch')).not.toBeChecked();
 });
 
 describe('the interface language', () => {
-  it("starts as the device's", async () => {
+  it('defaults to the device language', async () => {
     await renderApp({ prepareDevice: ({ preferences }) => (preferences.languageTags = ['ko-KR']) });
 
     expect(getControl('설정')).toBeVisible();
   });
 
-  it('changes at once', async () => {
+  it('changes without a relaunch', async () => {
     await openSettings();
 
     await selectOption('App language', 'Deutsch');
@@ -106,7 +106,7 @@ describe('missing voice data', () => {
   it("opens the engine's installer", async () => {
     const { speaker } = await openSettings((device) => (device.speaker.voices = []));
 
-    await press('Install');
+    await pressControl('Install');
 
     expect(speaker.installerOpenCount).toBe(1);
   });
@@ -114,7 +114,7 @@ describe('missing voice data', () => {
   it('gives instructions on an iPhone', async () => {
     await openSettings(prepareIphoneWithoutVoices);
 
-    await press('Install');
+    await pressControl('Install');
 
     expect(screen.getByText(/^Open the Settings app, then Accessibility/)).toBeVisible();
   });
