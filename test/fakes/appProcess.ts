@@ -77,23 +77,23 @@ class DeviceConnection {
 
 /** The app's process on a fake device. As on Android, a wake-up or a clock change restarts it after a kill. */
 export class AppProcess {
-  private running: { services: AppServices; connection: DeviceConnection } | null = null;
+  private instance: { services: AppServices; connection: DeviceConnection } | null = null;
   private isForceStopped = false;
 
   constructor(private readonly device: FakeDevice) {
-    const restart = (): void => {
-      if (!this.running && !this.isForceStopped) void this.launch();
+    const restartProcess = (): void => {
+      if (!this.instance && !this.isForceStopped) void this.launch();
     };
-    device.wakeUpTimer.subscribe({ onDue: restart });
-    device.clock.subscribeToChanges(restart);
+    device.wakeUpTimer.subscribe({ onDue: restartProcess });
+    device.clock.subscribeToChanges(restartProcess);
   }
 
   /** Starts the app from storage, unless it is already running. */
   async launch(): Promise<AppServices> {
-    if (this.running) return this.running.services;
+    if (this.instance) return this.instance.services;
     const connection = new DeviceConnection(this.device);
     const services = createAppServices(connection.services);
-    this.running = { services, connection };
+    this.instance = { services, connection };
     this.isForceStopped = false;
     await flushPromises();
     return services;
@@ -101,10 +101,10 @@ export class AppProcess {
 
   /** Loses memory and audio. Storage and the armed wake-up remain. */
   kill(): void {
-    this.running?.connection.close();
-    this.running = null;
-    this.device.speaker.abandon();
-    this.device.player.abandon();
+    this.instance?.connection.close();
+    this.instance = null;
+    this.device.speaker.stopWithoutCallback();
+    this.device.player.stopWithoutCallback();
     this.device.vibrator.stop();
     this.device.audioSession.releaseFocus();
   }

@@ -13,7 +13,7 @@ export class EventLog {
 
   constructor(private readonly clock: Clock) {}
 
-  record(type: DeviceEvent['type'], text: string): void {
+  recordEvent(type: DeviceEvent['type'], text: string): void {
     this.events.push({ epochMs: this.clock.getNow(), type, text });
   }
 
@@ -21,10 +21,12 @@ export class EventLog {
     return this.events.filter((event) => event.type === type);
   }
 
+  listAudibleEvents(): DeviceEvent[] {
+    return this.events.filter(({ type }) => type !== 'notification');
+  }
+
   /** Returns each utterance as its text, and each other audible event as "type: file name". */
   listAudio(): string[] {
-    return this.events
-      .filter(({ type }) => type !== 'notification')
-      .map(({ type, text }) => (type === 'speech' ? text : `${type}: ${text}`));
+    return this.listAudibleEvents().map(({ type, text }) => (type === 'speech' ? text : `${type}: ${text}`));
   }
 }

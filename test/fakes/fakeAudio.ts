@@ -25,33 +25,33 @@ type FakeAudioState = 'ready' | 'failing' | 'hanging';
 /** Audio that lasts for a duration on the virtual clock, or until it is stopped. */
 class FakeOutput {
   state: FakeAudioState = 'ready';
-  private current: { end(): void; resolve(): void } | null = null;
+  private currentOutput: { releaseOutput(): void; resolve(): void } | null = null;
 
   constructor(private readonly clock: Clock) {}
 
   stop(): void {
-    this.current?.resolve();
-    this.abandon();
+    this.currentOutput?.resolve();
+    this.stopWithoutCallback();
   }
 
   /** Ends the audio without a callback, as the death of its process does. */
-  abandon(): void {
-    this.current?.end();
-    this.current = null;
+  stopWithoutCallback(): void {
+    this.currentOutput?.releaseOutput();
+    this.currentOutput = null;
   }
 
-  protected output(durationMs: number, onStart: () => void, onEnd?: () => void): Promise<void> {
+  protected startOutput(durationMs: number, onStart: () => void, onEnd?: () => void): Promise<void> {
     if (this.state === 'failing') return Promise.reject(new Error('The fake output is in state "failing"'));
     if (this.state === 'hanging') return new Promise(() => undefined);
     this.stop();
     onStart();
     return new Promise((resolve) => {
       const cancelTimeout = this.clock.startTimeout(() => this.stop(), durationMs);
-      const end = (): void => {
+      const releaseOutput = (): void => {
         cancelTimeout();
         onEnd?.();
       };
-      this.current = { end, resolve };
+      this.currentOutput = { releaseOutput, resolve };
     });
   }
 }
@@ -91,8 +91,8 @@ export class FakeSpeaker extends FakeOutput implements Speaker {
 
   speak(text: string, options: SpeakOptions): Promise<void> {
     this.lastOptions = options;
-    return this.output(this.speechDurationMs, () => {
-      this.log.record('speech', text);
+    return this.startOutput(this.speechDurationMs, () => {
+      this.log.recordEvent('speech', text);
       options.onStart();
     });
   }
@@ -127,21 +127,21 @@ export class FakePlayer extends FakeOutput implements Player {
 
   async play(uri: string, options: PlayOptions): Promise<void> {
     const type = uri.includes(FAILURE_BEEP.id) ? 'beep' : 'sound';
-    return this.output(this.files.decodeDurationMs(uri), () => this.recordStart(type, uri, options));
+    return this.startOutput(this.files.decodeDurationMs(uri), () => this.recordStart(type, uri, options));
   }
 
   async loop(uri: string, options: PlayOptions): Promise<void> {
     this.files.decodeDurationMs(uri);
-    return this.output(
+    return this.startOutput(
       Infinity,
       () => this.recordStart('alarmStart', uri, options),
-      () => this.log.record('alarmStop', getFileName(uri)),
+      () => this.log.recordEvent('alarmStop', getFileName(uri)),
     );
   }
 
   private recordStart(type: 'beep' | 'sound' | 'alarmStart', uri: string, options: PlayOptions): void {
     this.lastStream = options.stream;
-    this.log.record(type, getFileName(uri));
+    this.log.recordEvent(type, getFileName(uri));
     options.onStart();
   }
 }

@@ -58,7 +58,7 @@ export class FakeClock implements Clock {
   }
 
   subscribeToChanges(listener: () => void): Unsubscribe {
-    return this.changeListeners.add(listener);
+    return this.changeListeners.addListener(listener);
   }
 
   setTime(now: number): void {
@@ -127,7 +127,7 @@ export class FakeWakeUpTimer implements WakeUpTimer {
   }
 
   subscribe(listener: Pick<WakeUpListener, 'onDue'>): Unsubscribe {
-    return this.dueListeners.add(() => listener.onDue());
+    return this.dueListeners.addListener(() => listener.onDue());
   }
 }
 

@@ -31,7 +31,7 @@ export class FakeNotifier implements Notifier {
   }
 
   async showStatus(status: StatusNotification | null): Promise<void> {
-    if (status && status.title !== this.status?.title) this.log.record('notification', status.title);
+    if (status && status.title !== this.status?.title) this.log.recordEvent('notification', status.title);
     this.status = status;
   }
 
@@ -44,11 +44,11 @@ export class FakeNotifier implements Notifier {
   }
 
   subscribeToActions(listener: (actionId: NotificationActionId) => void): Unsubscribe {
-    return this.actionListeners.add(listener);
+    return this.actionListeners.addListener(listener);
   }
 
   subscribeToTaps(listener: (scheduleId: string) => void): Unsubscribe {
-    return this.tapListeners.add(listener);
+    return this.tapListeners.addListener(listener);
   }
 }
 
@@ -91,7 +91,7 @@ export class FakeLifecycle implements Lifecycle {
   }
 
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe {
-    return this.listeners.add(listener);
+    return this.listeners.addListener(listener);
   }
 
   setForeground(isForeground: boolean): void {

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@/services/device';
 export class Listeners<Arguments extends unknown[] = []> {
   private readonly listeners = new Set<(...values: Arguments) => void>();
 
-  add(listener: (...values: Arguments) => void): Unsubscribe {
+  addListener(listener: (...values: Arguments) => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
