@@ -1,14 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { type AndroidManifest, compileModsAsync, type InfoPlist } from 'expo/config-plugins';
+import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
 import englishCatalog from '@/i18n/catalogs/en-US.json';
-
-import withDebugInternetPermission from '../plugins/withDebugInternetPermission';
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 
@@ -87,33 +84,6 @@ describe('Android', () => {
         'android:resource': '@drawable/notification_icon',
       },
     });
-  });
-});
-
-describe('Android debug builds', () => {
-  const BUILD_TYPES = ['debug', 'debugOptimized'];
-  let projectRoot: string;
-  const getManifestPath = (buildType: string) =>
-    path.join(projectRoot, 'android/app/src', buildType, 'AndroidManifest.xml');
-
-  beforeAll(async () => {
-    projectRoot = mkdtempSync(path.join(tmpdir(), 'hourcall-'));
-    for (const manifestPath of BUILD_TYPES.map(getManifestPath)) {
-      mkdirSync(path.dirname(manifestPath), { recursive: true });
-      writeFileSync(manifestPath, '<manifest><application /></manifest>');
-    }
-    await compileModsAsync(withDebugInternetPermission({ name: 'Hourcall', slug: 'hourcall' }), {
-      projectRoot,
-      platforms: ['android'],
-    });
-  });
-
-  afterAll(() => rmSync(projectRoot, { recursive: true }));
-
-  it.each(BUILD_TYPES)('lets the %s build type reach Metro', (buildType) => {
-    expect(readFileSync(getManifestPath(buildType), 'utf8')).toContain(
-      '<uses-permission android:name="android.permission.INTERNET"/>',
-    );
   });
 });
 

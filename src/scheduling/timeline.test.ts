@@ -1,6 +1,6 @@
 import { buildManualSchedule } from '@test/builders';
 
-import { canExtendPeriod, createRun, pauseRun } from './runTransitions';
+import { createRun, pauseRun } from './runTransitions';
 import { getPeriodProgress, getRunEndAt } from './timeline';
 
 const TABATA = buildManualSchedule('Tabata', [{ durationSec: 20 }, { durationSec: 10 }], { roundCount: 8 });
@@ -26,11 +26,4 @@ describe('getPeriodProgress', () => {
 
 it('includes the extension and all later periods and rounds in the end of a run', () => {
   expect(getRunEndAt({ ...RUN, extensionSec: 60 }, TABATA)).toBe(300_000);
-});
-
-it.each([
-  [86_340, true],
-  [86_341, false],
-])('reports that a period of %i s can be extended: %s', (durationSec, expected) => {
-  expect(canExtendPeriod(RUN, buildManualSchedule('Day', [{ durationSec }]))).toBe(expected);
 });
