@@ -1,10 +1,18 @@
 import { createDefaultPeriod, type Period } from '@/models/period';
 import { createDefaultSchedule, type Schedule } from '@/models/schedule';
 import type { Sound } from '@/models/sound';
+import type { NotificationLabels, StatusNotification } from '@/services/device';
 
 import { createSequentialId } from './fakes/fakeDevice';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+export const NOTIFICATION_LABELS: NotificationLabels = {
+  statusChannelName: 'Running schedules',
+  alarmChannelName: 'Alarms',
+  reminderChannelName: 'Reminders',
+  imminentStartTitle: 'Starting soon',
+};
 
 /** Parses a winter time in Berlin, the fake device's default zone. The default date is a Monday. */
 export function parseBerlinTime(time: string, date = '2027-01-11'): number {
@@ -25,6 +33,10 @@ export function buildManualSchedule(
     name,
     ...overrides,
   };
+}
+
+export function buildManualSchedules(scheduleCount: number): Schedule[] {
+  return Array.from({ length: scheduleCount }, (_, index) => buildManualSchedule(`Schedule ${index}`, [{}]));
 }
 
 /** Returns an active schedule that starts on Monday to Friday. */
@@ -58,6 +70,22 @@ export function buildSound(name: string, overrides: Partial<Sound> = {}): Sound 
     durationMs: 2000,
     sizeBytes: 64,
     createdAt: 0,
+    ...overrides,
+  };
+}
+
+export function buildSounds(soundCount: number, overrides: Partial<Sound> = {}): Sound[] {
+  return Array.from({ length: soundCount }, (_, index) => buildSound(`Sound ${index}`, overrides));
+}
+
+export function buildStatusNotification(overrides: Partial<StatusNotification> = {}): StatusNotification {
+  return {
+    title: '1 schedule running',
+    body: 'Lunch until 12:07',
+    scheduleId: 'lunch',
+    actions: [{ id: 'stop', label: 'Stop' }],
+    isAlarmRinging: false,
+    hasPendingEvents: true,
     ...overrides,
   };
 }

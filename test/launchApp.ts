@@ -5,7 +5,7 @@ import type { NotificationActionId } from '@/services/device';
 
 import { buildManualSchedule, parseBerlinTime } from './builders';
 import { AppProcess, storeData, type StoredData } from './fakes/appProcess';
-import { type FakeClock, flushPromises } from './fakes/fakeClock';
+import { flushPromises } from './fakes/fakeClock';
 import { FakeDevice } from './fakes/fakeDevice';
 
 export interface LaunchOptions extends StoredData {
@@ -15,6 +15,8 @@ export interface LaunchOptions extends StoredData {
   /** Called after the data is stored and before the launch. */
   prepareDevice?(device: FakeDevice): void;
 }
+
+export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
 
 /** Starts the production services, without screens, on a fake device. */
 export async function launchApp({
@@ -65,8 +67,8 @@ export function listTimedSpeech(device: FakeDevice): string[] {
 
 /** As `listTimedSpeech`, with each other audible event as "HH:mm:ss type". */
 export function listTimedAudio(device: FakeDevice): string[] {
-  return device.log.events
-    .filter(({ type }) => type !== 'notification')
+  return device.log
+    .listAudibleEvents()
     .map(
       ({ epochMs, type, text }) => `${formatLocalTime(epochMs, device)} ${type === 'speech' ? text : type}`,
     );
@@ -79,7 +81,7 @@ export function listSpeechTimestamps({ log }: FakeDevice): string[] {
 
 /** Force-stops the app now, and launches it again at `epochMs`. */
 export async function relaunchAt(
-  { appProcess, clock }: { appProcess: AppProcess; clock: FakeClock },
+  { appProcess, clock }: Pick<LaunchedApp, 'appProcess' | 'clock'>,
   epochMs: number,
 ) {
   appProcess.forceStop();

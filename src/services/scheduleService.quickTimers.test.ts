@@ -1,4 +1,4 @@
-import { buildManualSchedule, parseBerlinTime } from '@test/builders';
+import { buildManualSchedules, parseBerlinTime } from '@test/builders';
 import { launchApp, type LaunchOptions, listTimedAudio, listTimedSpeech } from '@test/launchApp';
 
 import type { QuickTimerRequest } from '@/scheduling/quickTimers';
@@ -36,7 +36,7 @@ describe('"Until a time"', () => {
     ]);
   });
 
-  it('speaks at whole hours on the way to a time tomorrow', async () => {
+  it('speaks at whole hours until a time tomorrow', async () => {
     const { clock, device } = await startQuickTimer({ type: 'until', time: '11:30' });
 
     await clock.advanceTo(parseBerlinTime('13:30'));
@@ -129,9 +129,7 @@ describe('a quick timer', () => {
   });
 
   it('starts beside 50 saved schedules', async () => {
-    const { speaker } = await startQuickTimer(ONE_MINUTE, {
-      schedules: Array.from({ length: 50 }, () => buildManualSchedule('Tea', [{}])),
-    });
+    const { speaker } = await startQuickTimer(ONE_MINUTE, { schedules: buildManualSchedules(50) });
 
     expect(speaker.spokenTexts).toEqual(['1 minute remaining']);
   });

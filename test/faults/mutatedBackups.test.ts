@@ -10,7 +10,7 @@ const RUN_COUNT = 1000;
 
 const EXISTING_DATA = { schedules: [buildEveningSchedule()], sounds: [buildSound('Bell')] };
 
-/** Generates copies of `archive` in which up to three ranges are overwritten, inserted, removed or cut off. */
+/** Generates copies of `archive` in which up to three ranges are overwritten, inserted, removed or truncated. */
 function createMutationArbitrary(archive: Uint8Array): fc.Arbitrary<Uint8Array> {
   const mutationArbitrary = fc.record({
     type: fc.constantFrom('overwrite', 'overwrite', 'overwrite', 'insert', 'remove', 'truncate'),
@@ -39,23 +39,20 @@ async function attemptRestore(archive: Uint8Array) {
 it.each<[string, (archive: Uint8Array) => Uint8Array]>([
   ['an exported', (archive) => archive],
   ['a deflated', (archive) => zipSync(unzipSync(archive), { mtime: '2027-01-11T12:00' })],
-])(
-  'restores %s backup with random mutations whole, or changes nothing',
-  async (_description, convertArchive) => {
-    const archive = convertArchive(await createArchive());
-    const intact = await attemptRestore(archive);
-    const statuses = new Set<string>();
+])('restores either all or none of %s backup with random mutations', async (_description, convertArchive) => {
+  const archive = convertArchive(await createArchive());
+  const intact = await attemptRestore(archive);
+  const statuses = new Set<string>();
 
-    await fc.assert(
-      fc.asyncProperty(createMutationArbitrary(archive), async (mutatedArchive) => {
-        const { outcome, before, after } = await attemptRestore(mutatedArchive);
-        statuses.add(outcome.status);
-        if (outcome.status === 'rejected') expect(outcome.reason.messageKey).toMatch(/^errors\.backup/);
-        expect(after).toEqual(outcome.status === 'fulfilled' ? intact.after : before);
-      }),
-      { seed: SEED, numRuns: RUN_COUNT },
-    );
+  await fc.assert(
+    fc.asyncProperty(createMutationArbitrary(archive), async (mutatedArchive) => {
+      const { outcome, before, after } = await attemptRestore(mutatedArchive);
+      statuses.add(outcome.status);
+      if (outcome.status === 'rejected') expect(outcome.reason.messageKey).toMatch(/^errors\.backup/);
+      expect(after).toEqual(outcome.status === 'fulfilled' ? intact.after : before);
+    }),
+    { seed: SEED, numRuns: RUN_COUNT },
+  );
 
-    expect(statuses).toEqual(new Set(['fulfilled', 'rejected']));
-  },
-);
+  expect(statuses).toEqual(new Set(['fulfilled', 'rejected']));
+});

@@ -3,16 +3,14 @@ import { strFromU8 } from 'fflate';
 
 import { buildManualSchedule, buildPlannedSchedule, buildSound } from '../builders';
 import type { StoredData } from '../fakes/appProcess';
-import { launchApp } from '../launchApp';
+import { launchApp, type LaunchedApp } from '../launchApp';
 import { FAULT_KINDS, FaultInjector, type FaultKind } from './faultInjector';
 
 const SEED = 20_270_111;
 const DATA_SET_COUNT = 3;
 
-type App = Awaited<ReturnType<typeof launchApp>>;
-
 /** Brings the app to the moment before an action, and returns that action. */
-export type PrepareAction = (app: App) => Promise<() => Promise<unknown>>;
+export type PrepareAction = (app: LaunchedApp) => Promise<() => Promise<unknown>>;
 
 export type UserData = ReturnType<typeof captureUserData>;
 
@@ -21,7 +19,7 @@ export interface Trial {
   /** Null for the trial without a fault. */
   faultedStep: string | null;
   /** The relaunched app. */
-  app: App;
+  app: LaunchedApp;
   outcome: PromiseSettledResult<unknown> | { status: 'interrupted' };
   before: UserData;
   after: UserData;
@@ -51,7 +49,7 @@ const storedDataArbitrary = fc
     settings: { rate: 0.75 },
   }));
 
-export function captureUserData({ device, services: { stores } }: App) {
+export function captureUserData({ device, services: { stores } }: LaunchedApp) {
   const readFile = (filePath: string) =>
     strFromU8(device.files.contents.get(device.files.getDocumentUri(filePath)) ?? new Uint8Array(), true);
   return {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { FINISH_EVENTS, SPOKEN_MODES } from '@/models/period';
 import type { Schedule } from '@/models/schedule';
 
-import { launchApp, pressNotificationAction } from '../launchApp';
+import { launchApp, type LaunchedApp, pressNotificationAction } from '../launchApp';
 import {
   applyDeviceDelays,
   createPeriodArbitrary,
@@ -13,33 +13,32 @@ import {
   SETTLING_TIME_MS,
 } from './arbitraries';
 
-type App = Awaited<ReturnType<typeof launchApp>>;
-
 const ACTIONS = {
-  start: ({ services }, { id }) => services.controls.startRun(id),
-  stop: ({ services }, { id }) => services.controls.stopRun(id),
-  pause: ({ services }, { id }) => services.controls.pauseRun(id),
-  resume: ({ services }, { id }) => services.controls.resumeRun(id),
-  skip: ({ services }, { id }) => services.controls.skipPeriod(id),
-  extend: ({ services }, { id }) => services.controls.extendPeriod(id),
-  activate: ({ services }, { id, kind }) => services.schedules.setActive(id, kind === 'planned'),
-  deactivate: ({ services }, { id }) => services.schedules.setActive(id, false),
-  edit: ({ services }, schedule) =>
+  startRun: ({ services }, { id }) => services.controls.startRun(id),
+  stopRun: ({ services }, { id }) => services.controls.stopRun(id),
+  pauseRun: ({ services }, { id }) => services.controls.pauseRun(id),
+  resumeRun: ({ services }, { id }) => services.controls.resumeRun(id),
+  skipPeriod: ({ services }, { id }) => services.controls.skipPeriod(id),
+  extendPeriod: ({ services }, { id }) => services.controls.extendPeriod(id),
+  activateSchedule: ({ services }, { id, kind }) => services.schedules.setActive(id, kind === 'planned'),
+  deactivateSchedule: ({ services }, { id }) => services.schedules.setActive(id, false),
+  editSchedule: ({ services }, schedule) =>
     services.schedules.saveSchedule({ ...schedule, periods: schedule.periods.slice(-1) }),
-  delete: ({ services }, { id }) => services.schedules.deleteSchedule(id),
-  startTimer: ({ services }) => services.schedules.startQuickTimer({ type: 'duration', durationSec: 20 }),
-  stopAll: ({ device }) => pressNotificationAction(device, 'stop'),
-  dismiss: ({ device }) => pressNotificationAction(device, 'dismiss'),
-  snooze: ({ device }) => pressNotificationAction(device, 'snooze'),
-  mute: ({ services }) => services.controls.mute(30_000),
+  deleteSchedule: ({ services }, { id }) => services.schedules.deleteSchedule(id),
+  startQuickTimer: ({ services }) =>
+    services.schedules.startQuickTimer({ type: 'duration', durationSec: 20 }),
+  stopAllRuns: ({ device }) => pressNotificationAction(device, 'stop'),
+  dismissAlarm: ({ device }) => pressNotificationAction(device, 'dismiss'),
+  snoozeAlarm: ({ device }) => pressNotificationAction(device, 'snooze'),
+  muteAnnouncements: ({ services }) => services.controls.mute(30_000),
   speakStatus: ({ services }) => services.audio.speakStatus(),
-  preview: ({ services }) => services.audio.previewSound('rising_alarm'),
+  previewSound: ({ services }) => services.audio.previewSound('rising_alarm'),
   toggleCall: ({ device }) => (device.audioSession.hasCall = !device.audioSession.hasCall),
   hangSpeaker: ({ speaker }) => (speaker.state = 'hanging'),
   failSpeaker: ({ speaker }) => (speaker.state = 'failing'),
   hangPlayer: ({ device }) => (device.player.state = 'hanging'),
   setClockForward: ({ clock }) => clock.setTime(clock.getNow() + 90_000),
-} satisfies Record<string, (app: App, schedule: Schedule) => unknown>;
+} satisfies Record<string, (app: LaunchedApp, schedule: Schedule) => unknown>;
 
 const scenarioArbitrary = fc.record({
   schedules: createSchedulesArbitrary(createPeriodArbitrary(SPOKEN_MODES, FINISH_EVENTS)),
@@ -56,7 +55,7 @@ const scenarioArbitrary = fc.record({
 });
 
 /** Applies random actions, lets every run and alarm end, and then calls `assertOutcome`. */
-function checkActionSequences(assertOutcome: (app: App, runIds: string[]) => void): Promise<void> {
+function checkActionSequences(assertOutcome: (app: LaunchedApp, runIds: string[]) => void): Promise<void> {
   return fc.assert(
     fc.asyncProperty(scenarioArbitrary, async ({ schedules, deviceDelays, steps }) => {
       const app = await launchApp({ schedules });

@@ -25,7 +25,7 @@ async function listAudioEvents(schedules: Schedule[], kills: { delayMs: number; 
     if (isRelaunched) await appProcess.launch();
   }
   await clock.advanceTime(SETTLING_TIME_MS);
-  return log.events.filter(({ type }) => type !== 'notification');
+  return log.listAudibleEvents();
 }
 
 it('plays the same audio at the same instants if the process is killed while the queue is empty', async () => {

@@ -1,6 +1,12 @@
 import { unzipSync } from 'fflate';
 
-import { buildManualSchedule, buildSound, parseBerlinTime } from '@test/builders';
+import {
+  buildManualSchedule,
+  buildManualSchedules,
+  buildSound,
+  buildSounds,
+  parseBerlinTime,
+} from '@test/builders';
 import { flushPromises } from '@test/fakes/fakeClock';
 import {
   captureDeviceData,
@@ -84,7 +90,7 @@ describe('exportBackup', () => {
     };
     const archive = await createArchive({
       schedules: Array.from({ length: 50 }, () => buildManualSchedule(name, Array(30).fill(period))),
-      sounds: Array.from({ length: 100 }, (_, index) => buildSound(`Sound ${index}`, { name })),
+      sounds: buildSounds(100, { name }),
     });
 
     const { summary } = await openArchive(await launchApp(), archive);
@@ -99,23 +105,31 @@ describe('exportBackup', () => {
   });
 
   it('refuses more schedules than a restore accepts', async () => {
-    const { services } = await launchApp({
-      schedules: Array.from({ length: 51 }, () => buildManualSchedule('Tea', [{}])),
-    });
+    const { services } = await launchApp({ schedules: buildManualSchedules(51) });
 
     await expect(services.backup.exportBackup()).rejects.toMatchObject({
       messageKey: 'errors.scheduleLimit',
     });
   });
 
-  it('reports a disk that fills up and deletes the partial archive', async () => {
-    const { services, device } = await launchApp({
-      prepareDevice: ({ files }) => (files.capacityBytes = 400),
+  describe('on a disk that becomes full', () => {
+    function launchWithSmallDisk() {
+      return launchApp({ prepareDevice: ({ files }) => (files.capacityBytes = 400) });
+    }
+
+    it('rejects with errors.diskFull', async () => {
+      const { services } = await launchWithSmallDisk();
+
+      await expect(services.backup.exportBackup()).rejects.toMatchObject({ messageKey: 'errors.diskFull' });
     });
 
-    await expect(services.backup.exportBackup()).rejects.toMatchObject({ messageKey: 'errors.diskFull' });
+    it('deletes the partial archive', async () => {
+      const { services, device } = await launchWithSmallDisk();
 
-    expect(device.files.listUris()).toEqual([]);
+      await Promise.allSettled([services.backup.exportBackup()]);
+
+      expect(device.files.listUris()).toEqual([]);
+    });
   });
 
   it('opens one share sheet when called twice in quick succession', async () => {

@@ -1,4 +1,11 @@
-import { buildEveningSchedule, buildManualSchedule, buildSound, parseBerlinTime } from '@test/builders';
+import {
+  buildEveningSchedule,
+  buildManualSchedule,
+  buildManualSchedules,
+  buildSound,
+  buildSounds,
+  parseBerlinTime,
+} from '@test/builders';
 import {
   captureDeviceData,
   createArchive,
@@ -12,14 +19,6 @@ async function launchAndRestore(options: LaunchOptions = {}, backupData: LaunchO
   const app = await launchApp(options);
   await restoreArchive(app, await createArchive(backupData));
   return { ...app, stores: app.services.stores };
-}
-
-function buildSchedules(count: number) {
-  return Array.from({ length: count }, (_, index) => buildManualSchedule(`Schedule ${index}`, [{}]));
-}
-
-function buildSounds(count: number) {
-  return Array.from({ length: count }, (_, index) => buildSound(`Sound ${index}`));
 }
 
 describe('restored schedules', () => {
@@ -105,15 +104,15 @@ describe('settings', () => {
 });
 
 describe('limits', () => {
-  it('admit a result of exactly 50 schedules and 100 sounds beside a quick timer', async () => {
-    const app = await launchApp({ schedules: buildSchedules(48), sounds: buildSounds(98) });
+  it('accept a result of exactly 50 schedules and 100 sounds beside a quick timer', async () => {
+    const app = await launchApp({ schedules: buildManualSchedules(48), sounds: buildSounds(98) });
     app.services.schedules.startQuickTimer({ type: 'duration', durationSec: 300 });
 
     await expect(restoreArchive(app, await createArchive())).resolves.toBeUndefined();
   });
 
   it.each([
-    ['errors.backupScheduleLimit', { schedules: buildSchedules(49) }],
+    ['errors.backupScheduleLimit', { schedules: buildManualSchedules(49) }],
     ['errors.backupSoundLimit', { sounds: buildSounds(99) }],
   ])('cause %s when the backup is opened', async (messageKey, options) => {
     await expect(openArchive(await launchApp(options), await createArchive())).rejects.toMatchObject({
@@ -133,7 +132,7 @@ describe('limits', () => {
   });
 
   it('are checked again at the restore', async () => {
-    const app = await launchApp({ schedules: buildSchedules(48) });
+    const app = await launchApp({ schedules: buildManualSchedules(48) });
     const backup = await openArchive(app, await createArchive());
     await app.services.schedules.saveSchedule(buildManualSchedule('Pasta', [{}]));
 

@@ -1,4 +1,4 @@
-import { buildSound, parseBerlinTime } from '@test/builders';
+import { buildSounds, parseBerlinTime } from '@test/builders';
 import { launchApp, type LaunchOptions } from '@test/launchApp';
 
 async function openRecorder(options?: LaunchOptions) {
@@ -34,8 +34,7 @@ describe('start', () => {
   });
 
   it('rejects at the sound limit', async () => {
-    const sounds = Array.from({ length: 100 }, (_, index) => buildSound(`Sound ${index}`));
-    const { session } = await openRecorder({ sounds });
+    const { session } = await openRecorder({ sounds: buildSounds(100) });
 
     await expect(session.start()).rejects.toMatchObject({ messageKey: 'errors.soundLimit' });
   });
@@ -165,13 +164,21 @@ describe('dispose', () => {
     expect(device.files.listUris()).toEqual([]);
   });
 
-  it('discards a recording that is in progress', async () => {
+  it('stops a recording that is in progress', async () => {
     const { session, device } = await openRecorder();
     await session.start();
 
     await session.dispose();
 
     expect(device.recorder.getLevel()).toBe(0);
+  });
+
+  it('deletes a recording that was in progress', async () => {
+    const { session, device } = await openRecorder();
+    await session.start();
+
+    await session.dispose();
+
     expect(device.files.listUris()).toEqual([]);
   });
 

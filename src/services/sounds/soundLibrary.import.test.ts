@@ -1,4 +1,4 @@
-import { buildSound, parseBerlinTime } from '@test/builders';
+import { buildSounds, parseBerlinTime } from '@test/builders';
 import { createSoundBytes } from '@test/fakes/fakeFiles';
 import { launchApp, type LaunchOptions } from '@test/launchApp';
 
@@ -15,10 +15,6 @@ async function launchWithSelection({
   const app = await launchApp(options);
   app.device.fileDialogs.selection = { name, bytes };
   return app;
-}
-
-function buildSounds(count: number) {
-  return Array.from({ length: count }, (_, index) => buildSound(`Sound ${index}`));
 }
 
 describe('importSound', () => {
@@ -50,11 +46,11 @@ describe('importSound', () => {
 
   it('corrects the extension before probing', async () => {
     const { services, device } = await launchWithSelection({ bytes: new TextEncoder().encode('fLaC....') });
-    const probe = jest.spyOn(device.soundProbe, 'getDurationMs').mockResolvedValue(1000);
+    const getDurationMs = jest.spyOn(device.soundProbe, 'getDurationMs').mockResolvedValue(1000);
 
     await services.sounds.importSound();
 
-    expect(probe).toHaveBeenCalledWith(expect.stringMatching(/\.flac$/));
+    expect(getDurationMs).toHaveBeenCalledWith(expect.stringMatching(/\.flac$/));
   });
 
   it('uses the default name when the file name has no text', async () => {
@@ -147,7 +143,7 @@ describe.each<[string, string, ImportOptions]>([
     await expect(services.sounds.importSound()).rejects.toMatchObject({ messageKey });
   });
 
-  it('leaves no file behind', async () => {
+  it('leaves no new file', async () => {
     const { services, device } = await launchWithSelection(options);
     const previousUris = device.files.listUris();
 

@@ -1,13 +1,13 @@
 import { parseBerlinTime } from '@test/builders';
 import { FakeDevice } from '@test/fakes/fakeDevice';
-import { launchWithFixture, STORAGE_FIXTURE } from '@test/fixtures/storageFixture';
+import { launchWithFixture, STORAGE_FIXTURE, writeStorageFixture } from '@test/fixtures/storageFixture';
 import { listTimedAudio } from '@test/launchApp';
 
 import type { StoredValue } from './storedValue';
 import { Stores } from './stores';
 
 describe('storage format 1', () => {
-  it('is read without a problem', async () => {
+  it('has no unreadable, newer or corrupt key', async () => {
     const { services } = await launchWithFixture();
 
     expect(services.stores.database.status.getState()).toEqual({
@@ -41,7 +41,7 @@ describe('storage format 1', () => {
   it('is what the stores write', async () => {
     const device = new FakeDevice(0);
     const { values } = device.storage;
-    for (const [key, value] of Object.entries(STORAGE_FIXTURE)) values.set(key, JSON.stringify(value));
+    writeStorageFixture(device);
     const stores = new Stores(device);
     await stores.load();
     values.clear();
