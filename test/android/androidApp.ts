@@ -92,7 +92,7 @@ export async function createClosedApp(schedules: Schedule[]): Promise<AndroidApp
 }
 
 /** Starts "Lunch" at 12:00:00 and turns the screen off: 3 minutes in remaining mode, every minute. */
-export async function startLunch(period: Partial<Period> = {}): Promise<AndroidApp> {
+export async function startLunchRun(period: Partial<Period> = {}): Promise<AndroidApp> {
   const schedule = buildManualSchedule('Lunch', [{ durationSec: 180, frequencySec: 60, ...period }]);
   const app = await openAndroidApp([schedule]);
   app.getServices().controls.startRun(schedule.id);

@@ -1,6 +1,6 @@
 import { addAndroidServices } from '@/platform/android';
-import type { DeviceServices, NotificationLabels, StatusNotification } from '@/services/device';
-import { parseBerlinTime } from '@test/builders';
+import type { DeviceServices } from '@/services/device';
+import { NOTIFICATION_LABELS, parseBerlinTime } from '@test/builders';
 import { FakeDevice } from '@test/fakes/fakeDevice';
 
 import { loadAndroidAudioModule } from '../../modules/android-audio';
@@ -9,25 +9,6 @@ import { type AppInstance, FakePhone } from './fakePhone';
 
 jest.mock('../../modules/android-audio');
 jest.mock('../../modules/android-background');
-
-export const LABELS: NotificationLabels = {
-  statusChannelName: 'Running schedules',
-  alarmChannelName: 'Alarms',
-  reminderChannelName: 'Reminders',
-  imminentStartTitle: 'Starting soon',
-};
-
-export function buildStatus(overrides: Partial<StatusNotification> = {}): StatusNotification {
-  return {
-    title: '1 schedule running',
-    body: 'Lunch until 12:07',
-    scheduleId: 'lunch',
-    actions: [{ id: 'stop', label: 'Stop' }],
-    isAlarmRinging: false,
-    hasPendingEvents: true,
-    ...overrides,
-  };
-}
 
 /** Returns the real adapters over the fake modules of `instance`. */
 export function createAndroidDevice(instance: AppInstance, expoServices: DeviceServices): DeviceServices {
@@ -59,7 +40,7 @@ export async function loadAdapters(): Promise<AdapterFixture> {
 /** Returns adapters after a first reconciliation that found nothing to do. */
 export async function loadIdleAdapters(): Promise<AdapterFixture> {
   const fixture = await loadAdapters();
-  await fixture.device.notifier.setLabels(LABELS);
+  await fixture.device.notifier.setLabels(NOTIFICATION_LABELS);
   await fixture.device.notifier.showStatus(null);
   fixture.device.wakeUpTimer.arm(null);
   return fixture;

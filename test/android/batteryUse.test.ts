@@ -1,6 +1,6 @@
 import { buildEveningSchedule } from '@test/builders';
 
-import { createClosedApp, openAndroidApp, startLunch } from './androidApp';
+import { createClosedApp, openAndroidApp, startLunchRun } from './androidApp';
 
 describe('the wake lock', () => {
   it('is held for at most 3% of the two hours of "Evening"', async () => {
@@ -25,7 +25,7 @@ describe('the wake lock', () => {
 
 describe('the service', () => {
   it('runs while the finish phrase is spoken', async () => {
-    const app = await startLunch();
+    const app = await startLunchRun();
 
     await app.advanceTo('12:03:02');
 
@@ -33,20 +33,28 @@ describe('the service', () => {
   });
 
   it('stops after the finish phrase', async () => {
-    const app = await startLunch();
+    const app = await startLunchRun();
 
     await app.advanceTo('12:03:03');
 
     expect(app.phone.isServiceRunning()).toBe(false);
   });
 
-  it('stops after a reboot with nothing to do', async () => {
+  it('stops after a reboot without schedules', async () => {
     const app = await createClosedApp([]);
 
     await app.phone.rebootDevice(60_000);
     await app.phone.advanceTime(3000);
 
     expect(app.phone.isServiceRunning()).toBe(false);
+  });
+
+  it('holds no resource after a reboot without schedules', async () => {
+    const app = await createClosedApp([]);
+
+    await app.phone.rebootDevice(60_000);
+    await app.phone.advanceTime(3000);
+
     expect(app.phone.getHeldResources()).toEqual([]);
   });
 });

@@ -1,3 +1,4 @@
+import { setDeviceTimeZone } from '@test/expo/deviceState';
 import { flushPromises } from '@test/fakes/fakeClock';
 
 import type { BackgroundEvent } from '../../modules/android-background';
@@ -7,8 +8,6 @@ import { FakeProcess } from './fakeProcess';
 
 const JAVASCRIPT_LOAD_MS = 2000;
 const INEXACT_ALARM_DELAY_MS = 15 * 60_000;
-
-const { DateTimeFormat } = Intl;
 
 export interface AppInstance {
   process: FakeProcess;
@@ -25,7 +24,6 @@ export class FakePhone {
   readonly audio = new AudioState();
   isAppOpen = false;
   wakeLockHeldMs = 0;
-  private timeZone = 'Europe/Berlin';
   private instance: AppInstance | null = null;
 
   /** `runJavaScript` is the app's entry point, which runs once in each new process. */
@@ -34,11 +32,7 @@ export class FakePhone {
     private readonly runJavaScript: (instance: AppInstance) => void,
   ) {
     jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
-    jest
-      .spyOn(Intl, 'DateTimeFormat')
-      .mockImplementation(
-        (locale, options) => new DateTimeFormat(locale, { timeZone: this.timeZone, ...options }),
-      );
+    setDeviceTimeZone('Europe/Berlin');
   }
 
   async openApp(): Promise<void> {
@@ -95,7 +89,7 @@ export class FakePhone {
   }
 
   setTimeZone(timeZone: string): void {
-    this.timeZone = timeZone;
+    setDeviceTimeZone(timeZone);
     this.sendBroadcast('systemChange');
   }
 

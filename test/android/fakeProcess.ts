@@ -1,6 +1,6 @@
 interface Task {
   runAtUptimeMs: number;
-  run(): void;
+  callback(): void;
 }
 
 /** The app's process. Its uptime, and with it every pending task, advances only while the CPU runs. */
@@ -10,8 +10,8 @@ export class FakeProcess {
   private readonly cancelExpiryByLockTag = new Map<string, () => void>();
 
   /** Returns a cancel function. */
-  postTask(run: () => void, delayMs = 0): () => void {
-    const task = { runAtUptimeMs: this.uptimeMs + delayMs, run };
+  postTask(callback: () => void, delayMs = 0): () => void {
+    const task = { runAtUptimeMs: this.uptimeMs + delayMs, callback };
     this.tasks.push(task);
     this.tasks.sort((first, second) => first.runAtUptimeMs - second.runAtUptimeMs);
     return () => {
@@ -30,7 +30,7 @@ export class FakeProcess {
   }
 
   runNextTask(): void {
-    this.tasks.shift()?.run();
+    this.tasks.shift()?.callback();
   }
 
   advanceUptime(durationMs: number): void {

@@ -17,8 +17,11 @@ function getClassPath(packageName: string, className: string): string {
   return getModulePath(packageName, `android/src/main/java/${className.replaceAll('.', '/')}.kt`);
 }
 
+/** Throws if there is no match, because two empty lists would compare as equal. */
 function listCaptures(text: string, pattern: RegExp): string[] {
-  return [...text.matchAll(pattern)].map(([, capture = '']) => capture).sort();
+  const captures = [...text.matchAll(pattern)].map(([, capture = '']) => capture);
+  if (captures.length === 0) throw new Error(`pattern ${pattern} has no match in text`);
+  return captures.sort();
 }
 
 describe('autolinking', () => {

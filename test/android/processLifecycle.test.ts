@@ -1,19 +1,23 @@
 import { buildEveningSchedule, parseBerlinTime } from '@test/builders';
 
-import { COMPLETE_LUNCH_LOG, createClosedApp, startLunch } from './androidApp';
+import { type AndroidApp, COMPLETE_LUNCH_LOG, createClosedApp, startLunchRun } from './androidApp';
+
+let app: AndroidApp;
+
+// Every test ends with no audio playing, so a resource that is still held has leaked.
+afterEach(() => expect(app.phone.getHeldResources()).toEqual([]));
 
 describe('a planned start from a dead process', () => {
   it('announces on time', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
 
     await app.advanceTo('15:11:00');
 
     expect(app.getSpeechLog()).toEqual(['15:00:00 120 minutes remaining', '15:10:00 110 minutes remaining']);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 
   it('shows the run in the service notification', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
 
     await app.advanceTo('15:01:00');
 
@@ -21,7 +25,7 @@ describe('a planned start from a dead process', () => {
   });
 
   it('moves the failure reminder to the next start', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
 
     await app.advanceTo('15:00:30');
 
@@ -31,7 +35,7 @@ describe('a planned start from a dead process', () => {
   });
 
   it('starts again on the next weekday', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
     await app.advanceTo('18:00:00');
 
     app.phone.killProcess();
@@ -46,30 +50,28 @@ describe('a planned start from a dead process', () => {
 
 describe('a swipe-away', () => {
   it('does not interrupt a run', async () => {
-    const app = await startLunch();
+    app = await startLunchRun();
 
     app.phone.swipeAppAway();
     await app.advanceTo('12:04:00');
 
     expect(app.getSpeechLog()).toEqual(COMPLETE_LUNCH_LOG);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 });
 
 describe('a kill', () => {
   it('between announcements loses and repeats none', async () => {
-    const app = await startLunch();
+    app = await startLunchRun();
     await app.advanceTo('12:01:20');
 
     app.phone.killProcess();
     await app.advanceTo('12:04:00');
 
     expect(app.getSpeechLog()).toEqual(COMPLETE_LUNCH_LOG);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 
   it('followed by a service restart repeats no announcement', async () => {
-    const app = await startLunch();
+    app = await startLunchRun();
     await app.advanceTo('12:01:10');
 
     app.phone.killProcess();
@@ -77,22 +79,20 @@ describe('a kill', () => {
     await app.advanceTo('12:04:00');
 
     expect(app.getSpeechLog()).toEqual(COMPLETE_LUNCH_LOG);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 
   it('after the alarm has fired delays the event by seconds only', async () => {
-    const app = await startLunch();
+    app = await startLunchRun();
     await app.advanceTo('12:02:55');
 
     app.phone.killProcess();
     await app.advanceTo('12:04:00');
 
     expect(app.getSpeechLog().at(-1)).toBe('12:03:08 Lunch finished');
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 
   it('during a snooze does not stop the alarm from ringing again', async () => {
-    const app = await startLunch({ finishEvent: 'alarm', alarmRepeatSec: 300 });
+    app = await startLunchRun({ finishEvent: 'alarm', alarmRepeatSec: 300 });
     await app.advanceTo('12:03:10');
     app.phone.pressNotificationAction('Snooze');
     await app.advanceTo('12:05:00');
@@ -104,13 +104,12 @@ describe('a kill', () => {
       '12:03:00 asset:///rising_alarm.wav',
       '12:08:10 asset:///rising_alarm.wav',
     ]);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 });
 
 describe('a reboot', () => {
   it('before a planned start arms it again', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
 
     await app.phone.rebootDevice(60_000);
     await app.advanceTo('15:01:00');
@@ -119,7 +118,7 @@ describe('a reboot', () => {
   });
 
   it('inside a span joins the run with one current value', async () => {
-    const app = await createClosedApp([buildEveningSchedule()]);
+    app = await createClosedApp([buildEveningSchedule()]);
     await app.advanceTo('15:05:00');
 
     await app.phone.rebootDevice(20 * 60_000);
@@ -130,6 +129,5 @@ describe('a reboot', () => {
       '15:25:03 94 minutes remaining',
       '15:30:00 90 minutes remaining',
     ]);
-    expect(app.phone.getHeldResources()).toEqual([]);
   });
 });

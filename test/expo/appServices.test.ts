@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
-import { createDefaultPeriod, type Period } from '@/models/period';
-import { createDefaultSchedule } from '@/models/schedule';
+import type { Period } from '@/models/period';
 import { addAndroidServices } from '@/platform/android';
 import { createExpoServices } from '@/platform/expo';
 import { addIosServices } from '@/platform/ios';
 import { type AppServices, createAppServices } from '@/services/appServices';
 import type { DeviceServices } from '@/services/device';
+import { buildPlannedSchedule } from '@test/builders';
 
 import { mockAppState, setDeviceTimeZone } from './deviceState';
 import { fakeAudio } from './fakeAudio';
@@ -39,17 +39,15 @@ jest.mock('expo', () => ({
 const listSpokenTexts = () => fakeSpeech.utterances.map(({ text }) => text);
 
 /** Launches the app at 14:59:50 in Berlin, and saves a three-minute schedule that starts at 15:00. */
-async function launchApp(device: DeviceServices, mode: Period['mode'] = 'remaining'): Promise<AppServices> {
+async function launchWithSchedule(
+  device: DeviceServices,
+  mode: Period['mode'] = 'remaining',
+): Promise<AppServices> {
   const services = createAppServices(device);
   await services.ready;
-  const period = { ...createDefaultPeriod('period'), mode, durationSec: 180, frequencySec: 60 };
-  await services.schedules.saveSchedule({
-    ...createDefaultSchedule('tea', 'planned', [period]),
-    name: 'Tea',
-    active: true,
-    weekdays: [1],
-    startTime: '15:00',
-  });
+  await services.schedules.saveSchedule(
+    buildPlannedSchedule('Tea', '15:00', [{ mode, durationSec: 180, frequencySec: 60 }], { weekdays: [1] }),
+  );
   return services;
 }
 
@@ -71,7 +69,7 @@ describe.each([
   });
 
   it('starts and speaks without the native modules', async () => {
-    await launchApp(addPlatformServices(createExpoServices()));
+    await launchWithSchedule(addPlatformServices(createExpoServices()));
 
     await jest.advanceTimersByTimeAsync(200_000);
 
@@ -101,7 +99,7 @@ describe('an iOS build', () => {
     ['during', 40_000, true],
     ['after', 200_000, false],
   ])('holds the audio session only for a run: %s', async (_description, elapsedMs, expectedActive) => {
-    await launchApp(createIosServices());
+    await launchWithSchedule(createIosServices());
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -109,7 +107,7 @@ describe('an iOS build', () => {
   });
 
   it('ends the silent loop when Stop is pressed in the notification', async () => {
-    await launchApp(createIosServices());
+    await launchWithSchedule(createIosServices());
     await jest.advanceTimersByTimeAsync(40_000);
 
     fakeNotifications.emitResponse({}, 'stop');
@@ -119,7 +117,7 @@ describe('an iOS build', () => {
   });
 
   it('is silent during a call and speaks again after it', async () => {
-    await launchApp(createIosServices());
+    await launchWithSchedule(createIosServices());
     await jest.advanceTimersByTimeAsync(40_000);
 
     fakeAudio.startCall();
@@ -131,7 +129,7 @@ describe('an iOS build', () => {
   });
 
   it('speaks the time of the new zone without a return to the foreground', async () => {
-    await launchApp(createIosServices(), 'time');
+    await launchWithSchedule(createIosServices(), 'time');
     await jest.advanceTimersByTimeAsync(69_999);
 
     setDeviceTimeZone('Europe/London');

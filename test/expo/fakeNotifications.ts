@@ -74,7 +74,7 @@ class FakeNotifications {
     this.responseListeners.forEach((listener) => listener(response));
   }
 
-  async deliverPending(): Promise<void> {
+  async deliverPendingRequests(): Promise<void> {
     for (const request of this.pending.values()) await this.presentRequest(request);
     this.pending.clear();
   }

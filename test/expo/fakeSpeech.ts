@@ -2,7 +2,7 @@ import type { SpeechOptions, Voice } from 'expo-speech';
 
 const UTTERANCE_DURATION_MS = 1000;
 
-export function createVoice(identifier: string, quality: 'Default' | 'Enhanced' = 'Default'): Voice {
+export function buildExpoVoice(identifier: string, quality: 'Default' | 'Enhanced' = 'Default'): Voice {
   return { identifier, name: identifier, language: 'en-US', quality: quality as Voice['quality'] };
 }
 
@@ -23,7 +23,7 @@ class FakeSpeech {
 
   reset(): void {
     this.engineState = 'ready';
-    this.voices = [createVoice('en-us-x-iob-local')];
+    this.voices = [buildExpoVoice('en-us-x-iob-local')];
     this.utterances = [];
     this.stopUtterance = null;
   }

@@ -58,13 +58,13 @@ describe('getBootReference', () => {
 describe('subscribeToChanges', () => {
   it('notifies when the new zone is already in effect', async () => {
     const { phone, device } = await loadIdleAdapters();
-    const offsets = [device.clock.getUtcOffsetMinutes(Date.now())];
-    device.clock.subscribeToChanges(() => offsets.push(device.clock.getUtcOffsetMinutes(Date.now())));
+    const offsetsMinutes = [device.clock.getUtcOffsetMinutes(Date.now())];
+    device.clock.subscribeToChanges(() => offsetsMinutes.push(device.clock.getUtcOffsetMinutes(Date.now())));
 
     phone.setTimeZone('Asia/Tokyo');
     await phone.advanceTime(0);
 
-    expect(offsets).toEqual([60, 540]);
+    expect(offsetsMinutes).toEqual([60, 540]);
   });
 
   it('forwards the changes that the Expo clock reports', async () => {

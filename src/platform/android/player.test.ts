@@ -1,6 +1,6 @@
 import type { PlayOptions } from '@/services/device';
 import { loadIdleAdapters } from '@test/android/androidDevice';
-import { trackPromise } from '@test/android/trackPromise';
+import { trackPromise } from '@test/promiseStatus';
 
 const URI = 'file:///sounds/bell.mp3';
 
@@ -20,13 +20,21 @@ it('plays on the selected stream', async () => {
   expect(phone.audio.sounds).toMatchObject([{ uri: URI, stream: 'alarm', isLooping: false }]);
 });
 
-it('reports the start and resolves at the end', async () => {
+it('reports the start of the sound', async () => {
+  const { phone, player, options } = await loadPlayer();
+
+  void player.play(URI, options);
+  await phone.advanceTime(5000);
+
+  expect(options.onStart).toHaveBeenCalledTimes(1);
+});
+
+it('resolves when the sound ends', async () => {
   const { phone, player, options } = await loadPlayer();
 
   const playback = trackPromise(player.play(URI, options));
   await phone.advanceTime(5000);
 
-  expect(options.onStart).toHaveBeenCalledTimes(1);
   expect(playback.status).toBe('resolved');
 });
 

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import type { SpeakOptions } from '@/services/device';
 import { loadIdleAdapters } from '@test/android/androidDevice';
 import { buildNativeVoice } from '@test/android/fakeAudioModule';
-import { trackPromise } from '@test/android/trackPromise';
+import { trackPromise } from '@test/promiseStatus';
 
 function buildOptions(overrides: Partial<SpeakOptions> = {}): SpeakOptions {
   return {
@@ -41,14 +41,23 @@ describe('speak', () => {
     ]);
   });
 
-  it('reports the start and resolves at the end', async () => {
+  it('reports the start of the utterance', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    const options = buildOptions();
+
+    void speaker.speak('Hello', options);
+    await phone.advanceTime(10_000);
+
+    expect(options.onStart).toHaveBeenCalledTimes(1);
+  });
+
+  it('resolves when the utterance ends', async () => {
     const { phone, speaker } = await loadSpeaker();
     const options = buildOptions();
 
     const speech = trackPromise(speaker.speak('Hello', options));
     await phone.advanceTime(10_000);
 
-    expect(options.onStart).toHaveBeenCalledTimes(1);
     expect(speech.status).toBe('resolved');
   });
 
@@ -131,7 +140,7 @@ describe('speak, with a screen reader on the same engine', () => {
     expect(speech.status).toBe('rejected');
   });
 
-  it('resolves without repeating an utterance that was interrupted while audible', async () => {
+  it('resolves when an audible utterance is interrupted', async () => {
     const { phone, speaker } = await loadSpeaker();
     const speech = trackPromise(speaker.speak('Hello', buildOptions()));
     await phone.advanceTime(2000);
@@ -140,6 +149,16 @@ describe('speak, with a screen reader on the same engine', () => {
     await phone.advanceTime(10_000);
 
     expect(speech.status).toBe('resolved');
+  });
+
+  it('does not repeat an utterance that was interrupted while audible', async () => {
+    const { phone, speaker } = await loadSpeaker();
+    void speaker.speak('Hello', buildOptions());
+    await phone.advanceTime(2000);
+
+    phone.interruptUtterance();
+    await phone.advanceTime(10_000);
+
     expect(phone.audio.getSpokenTexts()).toEqual(['Hello']);
   });
 });

@@ -1,4 +1,5 @@
-import { buildStatus, loadAdapters, loadIdleAdapters } from '@test/android/androidDevice';
+import { loadAdapters, loadIdleAdapters } from '@test/android/androidDevice';
+import { buildStatusNotification } from '@test/builders';
 
 /** Arms the timer `delayMs` ahead, and records each callback with the milliseconds since then. */
 async function armTimer(delayMs: number) {
@@ -111,11 +112,14 @@ describe('without exact alarms', () => {
     expect(calls).toEqual(['imminent 590000', 'due 600000']);
   });
 
-  it.each([true, false])('holds the wake lock if hasPendingEvents is true (%s)', async (hasPendingEvents) => {
+  it.each([
+    ['holds the wake lock while events are pending', true],
+    ['holds no wake lock while no event is pending', false],
+  ])('%s', async (_, hasPendingEvents) => {
     const { phone, device } = await loadIdleAdapters();
     phone.background.canScheduleExactAlarms = false;
 
-    await device.notifier.showStatus(buildStatus({ hasPendingEvents }));
+    await device.notifier.showStatus(buildStatusNotification({ hasPendingEvents }));
     device.wakeUpTimer.arm(Date.now() + 600_000);
 
     expect(phone.isWakeLockHeld()).toBe(hasPendingEvents);

@@ -8,49 +8,49 @@ function createClock() {
   setDeviceTimeZone('Europe/Berlin');
   const setAppState = mockAppState();
   const clock = new JavaScriptClock(lifecycle);
-  const getOffset = () => clock.getUtcOffsetMinutes(clock.getNow());
-  getOffset();
-  const reportedOffsets: number[] = [];
-  clock.subscribeToChanges(() => reportedOffsets.push(getOffset()));
-  return { clock, setAppState, reportedOffsets };
+  const getOffsetMinutes = () => clock.getUtcOffsetMinutes(clock.getNow());
+  getOffsetMinutes();
+  const reportedOffsetsMinutes: number[] = [];
+  clock.subscribeToChanges(() => reportedOffsetsMinutes.push(getOffsetMinutes()));
+  return { clock, setAppState, reportedOffsetsMinutes };
 }
 
 it('reports the new zone on return to the foreground', () => {
-  const { setAppState, reportedOffsets } = createClock();
+  const { setAppState, reportedOffsetsMinutes } = createClock();
 
   setAppState('background');
   setDeviceTimeZone('Asia/Tokyo');
   setAppState('active');
 
-  expect(reportedOffsets).toEqual([540]);
+  expect(reportedOffsetsMinutes).toEqual([540]);
 });
 
 it('detects a zone change', () => {
-  const { clock, reportedOffsets } = createClock();
+  const { clock, reportedOffsetsMinutes } = createClock();
 
   setDeviceTimeZone('Europe/London');
   clock.detectChanges();
 
-  expect(reportedOffsets).toEqual([0]);
+  expect(reportedOffsetsMinutes).toEqual([0]);
 });
 
 it('detects once that the wall clock was set', () => {
-  const { clock, reportedOffsets } = createClock();
+  const { clock, reportedOffsetsMinutes } = createClock();
 
   jest.setSystemTime(Date.parse('2027-01-11T11:00:00Z'));
   clock.detectChanges();
   clock.detectChanges();
 
-  expect(reportedOffsets).toHaveLength(1);
+  expect(reportedOffsetsMinutes).toHaveLength(1);
 });
 
 it('detects no change when time only passes', () => {
-  const { clock, reportedOffsets } = createClock();
+  const { clock, reportedOffsetsMinutes } = createClock();
 
   jest.advanceTimersByTime(3_600_000);
   clock.detectChanges();
 
-  expect(reportedOffsets).toEqual([]);
+  expect(reportedOffsetsMinutes).toEqual([]);
 });
 
 it('does not call a cancelled timeout', () => {

@@ -16,9 +16,9 @@ jest.mock('expo-screen-orientation', () => ({
 }));
 
 function createDisplay({
-  width = 390,
+  widthDp = 390,
   appState = 'active',
-}: { width?: number; appState?: AppStateStatus } = {}) {
+}: { widthDp?: number; appState?: AppStateStatus } = {}) {
   const screen = { orientation: 'unset', isKeptAwake: false, isNavigationBarHidden: false };
   jest.mocked(lockAsync).mockImplementation(async (lock) => void (screen.orientation = String(lock)));
   jest.mocked(activateKeepAwakeAsync).mockImplementation(async () => void (screen.isKeptAwake = true));
@@ -26,7 +26,7 @@ function createDisplay({
   jest
     .mocked(NavigationBar.setHidden)
     .mockImplementation((isHidden) => (screen.isNavigationBarHidden = isHidden));
-  jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 1024, scale: 2, fontScale: 1 });
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: widthDp, height: 1024, scale: 2, fontScale: 1 });
   const setAppState = mockAppState(appState);
   return { display: new ExpoDisplay(lifecycle), screen, setAppState };
 }
@@ -42,8 +42,8 @@ it('locks landscape, hides the navigation bar and keeps the screen on in clock m
 it.each([
   [390, 'portrait'],
   [768, 'default'],
-])('restores a screen %i dp wide to the %s orientation on exit', (width, orientation) => {
-  const { display, screen } = createDisplay({ width });
+])('restores a screen %i dp wide to the %s orientation on exit', (widthDp, orientation) => {
+  const { display, screen } = createDisplay({ widthDp });
 
   const exitClockMode = display.enterClockMode();
   exitClockMode();
@@ -51,9 +51,14 @@ it.each([
   expect(screen).toEqual({ orientation, isKeptAwake: false, isNavigationBarHidden: false });
 });
 
-it('locks portrait only once a process that started in the background is opened', () => {
-  const { screen, setAppState } = createDisplay({ appState: 'background' });
+it('locks no orientation in a process that starts in the background', () => {
+  const { screen } = createDisplay({ appState: 'background' });
+
   expect(screen.orientation).toBe('unset');
+});
+
+it('locks portrait when a process that started in the background is opened', () => {
+  const { screen, setAppState } = createDisplay({ appState: 'background' });
 
   setAppState('active');
 

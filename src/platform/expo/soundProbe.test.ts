@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { fakeAudio } from '@test/expo/fakeAudio';
 import type { FakeSound } from '@test/expo/fakeAudioPlayer';
-import { getStateAfter } from '@test/expo/promiseState';
+import { getStatusAfter } from '@test/promiseStatus';
 
 import { soundProbe } from './soundProbe';
 
@@ -45,28 +45,28 @@ it.each([
 });
 
 it('rejects an undecodable file that has AAC headers', async () => {
-  expect(await getStateAfter(startProbe('undecodable', ADTS_FRAME), 100)).toBe('rejected');
+  expect(await getStatusAfter(startProbe('undecodable', ADTS_FRAME), 100)).toBe('rejected');
 });
 
 it('rejects an empty file', async () => {
-  expect(await getStateAfter(startProbe('undecodable', new Uint8Array()), 100)).toBe('rejected');
+  expect(await getStatusAfter(startProbe('undecodable', new Uint8Array()), 100)).toBe('rejected');
 });
 
 it('rejects a file that loads but has no duration', async () => {
-  expect(await getStateAfter(startProbe({ durationMs: 0 }), 10_000)).toBe('rejected');
+  expect(await getStatusAfter(startProbe({ durationMs: 0 }), 10_000)).toBe('rejected');
 });
 
 it('rejects after 10 s when the library never calls back', async () => {
   const probing = startProbe('stalled');
 
-  expect(await getStateAfter(probing, 9999)).toBe('pending');
-  expect(await getStateAfter(probing, 1)).toBe('rejected');
+  expect(await getStatusAfter(probing, 9999)).toBe('pending');
+  expect(await getStatusAfter(probing, 1)).toBe('rejected');
 });
 
 it.each<FakeSound>([{ durationMs: 1000 }, 'undecodable', 'stalled'])(
   'releases the native player of a %j sound',
   async (sound) => {
-    await getStateAfter(startProbe(sound), 10_000);
+    await getStatusAfter(startProbe(sound), 10_000);
 
     expect(fakeAudio.players).toMatchObject([{ isReleased: true }]);
   },

@@ -1,8 +1,8 @@
 import { startActivityAsync } from 'expo-intent-launcher';
 
 import type { SpeakOptions } from '@/services/device';
-import { createVoice, fakeSpeech } from '@test/expo/fakeSpeech';
-import { getStateAfter } from '@test/expo/promiseState';
+import { buildExpoVoice, fakeSpeech } from '@test/expo/fakeSpeech';
+import { getStatusAfter } from '@test/promiseStatus';
 
 import { ExpoSpeaker } from './speaker';
 
@@ -37,20 +37,26 @@ describe('speak', () => {
   it('resolves when the utterance ends', async () => {
     const speaking = speaker.speak('Stretch now', OPTIONS);
 
-    expect(await getStateAfter(speaking, 999)).toBe('pending');
-    expect(await getStateAfter(speaking, 1)).toBe('resolved');
+    expect(await getStatusAfter(speaking, 999)).toBe('pending');
+    expect(await getStatusAfter(speaking, 1)).toBe('resolved');
   });
 
   it('reports the start of the utterance', async () => {
     const onStart = jest.fn();
 
-    await getStateAfter(speaker.speak('Stretch now', { ...OPTIONS, onStart }), 1);
+    await getStatusAfter(speaker.speak('Stretch now', { ...OPTIONS, onStart }), 1);
 
     expect(onStart).toHaveBeenCalledTimes(1);
   });
 
-  it('uses the default voice when voiceId is empty', async () => {
-    expect(await getStateAfter(speaker.speak('Stretch now', { ...OPTIONS, voiceId: '' }), 1000)).toBe(
+  it('passes no voice when voiceId is empty', () => {
+    void speaker.speak('Stretch now', { ...OPTIONS, voiceId: '' });
+
+    expect(fakeSpeech.utterances.map(({ options }) => options.voice)).toEqual([undefined]);
+  });
+
+  it('resolves when voiceId is empty', async () => {
+    expect(await getStatusAfter(speaker.speak('Stretch now', { ...OPTIONS, voiceId: '' }), 1000)).toBe(
       'resolved',
     );
   });
@@ -58,7 +64,7 @@ describe('speak', () => {
   it('rejects when the engine failed to initialize', async () => {
     fakeSpeech.engineState = 'failed';
 
-    expect(await getStateAfter(speaker.speak('Stretch now', OPTIONS), 1)).toBe('rejected');
+    expect(await getStatusAfter(speaker.speak('Stretch now', OPTIONS), 1)).toBe('rejected');
   });
 
   it.each(['stop', 'resetEngine'] as const)(
@@ -69,7 +75,7 @@ describe('speak', () => {
 
       speaker[method]();
 
-      expect(await getStateAfter(speaking, 0)).toBe('resolved');
+      expect(await getStatusAfter(speaking, 0)).toBe('resolved');
     },
   );
 });
@@ -77,10 +83,10 @@ describe('speak', () => {
 describe('getVoices', () => {
   it('lists premium voices first and novelty voices last', async () => {
     fakeSpeech.voices = [
-      createVoice('com.apple.speech.synthesis.voice.Bubbles'),
-      createVoice('com.apple.voice.compact.en-US.Samantha'),
-      createVoice('com.apple.voice.enhanced.en-US.Evan', 'Enhanced'),
-      createVoice('com.apple.voice.premium.en-US.Ava'),
+      buildExpoVoice('com.apple.speech.synthesis.voice.Bubbles'),
+      buildExpoVoice('com.apple.voice.compact.en-US.Samantha'),
+      buildExpoVoice('com.apple.voice.enhanced.en-US.Evan', 'Enhanced'),
+      buildExpoVoice('com.apple.voice.premium.en-US.Ava'),
     ];
 
     const voices = await speaker.getVoices();
@@ -89,7 +95,7 @@ describe('getVoices', () => {
   });
 
   it('recognizes a network voice by its identifier', async () => {
-    fakeSpeech.voices = [createVoice('en-us-x-iob-network'), createVoice('en-us-x-iob-local')];
+    fakeSpeech.voices = [buildExpoVoice('en-us-x-iob-network'), buildExpoVoice('en-us-x-iob-local')];
 
     expect(await speaker.getVoices()).toMatchObject([{ requiresNetwork: true }, { requiresNetwork: false }]);
   });

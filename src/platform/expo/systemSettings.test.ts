@@ -35,9 +35,16 @@ it.each([
 
 it('reports a first refusal on Android 13 as denied', async () => {
   fakeNotifications.permission = { status: 'denied', granted: false, canAskAgain: true };
+
+  expect(await createSystemSettings().requestNotificationPermission()).toBe('denied');
+});
+
+it('returns denied from a query that follows a first refusal on Android 13', async () => {
+  fakeNotifications.permission = { status: 'denied', granted: false, canAskAgain: true };
   const settings = createSystemSettings();
 
-  expect(await settings.requestNotificationPermission()).toBe('denied');
+  await settings.requestNotificationPermission();
+
   expect(await settings.getNotificationPermission()).toBe('denied');
 });
 

@@ -2,8 +2,8 @@ import { Vibration } from 'react-native';
 
 import { vibrator } from './vibrator';
 
-const vibrate = jest.spyOn(Vibration, 'vibrate');
-const cancel = jest.spyOn(Vibration, 'cancel');
+const vibrateSpy = jest.spyOn(Vibration, 'vibrate');
+const cancelSpy = jest.spyOn(Vibration, 'cancel');
 
 it.each([
   ['announcement', false],
@@ -12,13 +12,13 @@ it.each([
 ] as const)('starts the %s pattern with repeat %s', (pattern, expectedRepeat) => {
   vibrator.vibrate(pattern);
 
-  expect(vibrate).toHaveBeenLastCalledWith(expect.any(Array), expectedRepeat);
+  expect(vibrateSpy).toHaveBeenLastCalledWith(expect.any(Array), expectedRepeat);
 });
 
 it('cancels the current pattern before it starts another', () => {
   const calls: string[] = [];
-  cancel.mockImplementation(() => calls.push('cancel'));
-  vibrate.mockImplementation(() => calls.push('vibrate'));
+  cancelSpy.mockImplementation(() => calls.push('cancel'));
+  vibrateSpy.mockImplementation(() => calls.push('vibrate'));
 
   vibrator.vibrate('alarm');
 
