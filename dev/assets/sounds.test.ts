@@ -19,7 +19,7 @@ function readSound(soundId: string) {
   };
 }
 
-function getPeak(samples: number[]): number {
+function getPeakAmplitude(samples: number[]): number {
   return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }
 
@@ -34,14 +34,17 @@ describe.each([...BUILT_IN_SOUNDS, FAILURE_BEEP])('the file of $id', ({ id, dura
     expect((sound.samples.length * 1000) / sound.sampleRateHz).toBe(durationMs);
   });
 
-  it('peaks above -8 dBFS without clipping', () => {
-    expect(getPeak(sound.samples)).toBeGreaterThan(0.4);
-    expect(getPeak(sound.samples)).toBeLessThan(0.95);
+  it('peaks above -8 dBFS', () => {
+    expect(getPeakAmplitude(sound.samples)).toBeGreaterThan(0.4);
+  });
+
+  it('does not clip', () => {
+    expect(getPeakAmplitude(sound.samples)).toBeLessThan(0.95);
   });
 
   it('starts and ends at zero amplitude, so that it loops without a click', () => {
     const boundarySamples = [...sound.samples.slice(0, 1), ...sound.samples.slice(-24)];
 
-    expect(getPeak(boundarySamples)).toBeLessThan(0.001);
+    expect(getPeakAmplitude(boundarySamples)).toBeLessThan(0.001);
   });
 });

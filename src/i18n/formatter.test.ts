@@ -1,12 +1,12 @@
 import { type Locale, LOCALES } from '@/models/locale';
 import { createDefaultPeriod } from '@/models/period';
+import { EVERY_WEEKDAY } from '@test/builders';
 
 import { formatStopwatch, type Formatter, joinDetails } from './formatter';
 import { createLocalizer } from './localizer';
 
 const MONDAY = '2027-01-11';
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 const UTC_PLUS_ONE = { getUtcOffsetMinutes: () => 60 };
 
 function createFormatter(locale: Locale, { hour24 = true } = {}): Formatter {
@@ -14,7 +14,7 @@ function createFormatter(locale: Locale, { hour24 = true } = {}): Formatter {
 }
 
 describe('dates', () => {
-  it.each<[Locale, string, string, string]>([
+  describe.each<[Locale, string, string, string]>([
     ['en-US', 'Jan 11', 'Monday, January 11', 'Monday, January 11, 2027'],
     ['en-GB', '11 Jan', 'Monday 11 January', 'Monday 11 January 2027'],
     ['de-DE', '11. Jan.', 'Montag, 11. Januar', 'Montag, 11. Januar 2027'],
@@ -31,12 +31,20 @@ describe('dates', () => {
     ['zh-CN', '1月11日', '1月11日 星期一', '2027年1月11日 星期一'],
     ['ko-KR', '1월 11일', '1월 11일 월요일', '2027년 1월 11일 월요일'],
     ['tr-TR', '11 Oca', '11 Ocak Pazartesi', '11 Ocak 2027 Pazartesi'],
-  ])('formats a date in %s', (locale, shortDate, longDate, fullDate) => {
+  ])('a date in %s', (locale, shortDate, longDate, fullDate) => {
     const formatter = createFormatter(locale);
 
-    expect(formatter.formatDate(MONDAY, 'shortDate')).toBe(shortDate);
-    expect(formatter.formatDate(MONDAY, 'longDate')).toBe(longDate);
-    expect(formatter.formatDate(MONDAY, 'fullDate')).toBe(fullDate);
+    it('has a short format', () => {
+      expect(formatter.formatDate(MONDAY, 'shortDate')).toBe(shortDate);
+    });
+
+    it('has a long format', () => {
+      expect(formatter.formatDate(MONDAY, 'longDate')).toBe(longDate);
+    });
+
+    it('has a full format', () => {
+      expect(formatter.formatDate(MONDAY, 'fullDate')).toBe(fullDate);
+    });
   });
 
   it.each([

@@ -9,12 +9,12 @@ const BERLIN = new FakeClock(0);
 const NOW = parseBerlinTime('12:00');
 
 /** Each schedule lasts two hours. */
-function buildWeekly(weekday: number, startTime: string): Schedule {
+function buildWeeklySchedule(weekday: number, startTime: string): Schedule {
   return buildPlannedSchedule('Weekly', startTime, [{ durationSec: 7200 }], { weekdays: [weekday] });
 }
 
-function buildOnce(onceDate: string, startTime: string): Schedule {
-  return { ...buildWeekly(0, startTime), repeat: 'once', onceDate };
+function buildOnceSchedule(onceDate: string, startTime: string): Schedule {
+  return { ...buildWeeklySchedule(0, startTime), repeat: 'once', onceDate };
 }
 
 function countOverlapsBothWays(left: Schedule, right: Schedule): number[] {
@@ -22,25 +22,29 @@ function countOverlapsBothWays(left: Schedule, right: Schedule): number[] {
 }
 
 it.each([
-  ['by one minute', buildWeekly(1, '15:00'), buildWeekly(1, '16:59')],
-  ['across midnight', buildWeekly(2, '23:00'), buildWeekly(3, '00:30')],
-  ['across the week boundary', buildWeekly(6, '23:00'), buildWeekly(0, '00:30')],
-  ['that has passed for this week', buildWeekly(1, '06:00'), buildWeekly(1, '07:00')],
-  ['with a once-date months ahead', buildWeekly(1, '15:00'), buildOnce('2027-06-07', '16:00')],
-  ['of two once-dates', buildOnce('2027-06-07', '23:00'), buildOnce('2027-06-08', '00:30')],
+  ['by one minute', buildWeeklySchedule(1, '15:00'), buildWeeklySchedule(1, '16:59')],
+  ['across midnight', buildWeeklySchedule(2, '23:00'), buildWeeklySchedule(3, '00:30')],
+  ['across the week boundary', buildWeeklySchedule(6, '23:00'), buildWeeklySchedule(0, '00:30')],
+  ['that has passed for this week', buildWeeklySchedule(1, '06:00'), buildWeeklySchedule(1, '07:00')],
+  [
+    'with a once-date months ahead',
+    buildWeeklySchedule(1, '15:00'),
+    buildOnceSchedule('2027-06-07', '16:00'),
+  ],
+  ['of two once-dates', buildOnceSchedule('2027-06-07', '23:00'), buildOnceSchedule('2027-06-08', '00:30')],
 ])('finds an overlap %s', (_, left, right) => {
   expect(countOverlapsBothWays(left, right)).toEqual([1, 1]);
 });
 
 it.each([
-  ['a span that begins at the end of the other', buildWeekly(1, '17:00')],
-  ['another weekday', buildWeekly(2, '15:00')],
-  ['an inactive schedule', { ...buildWeekly(1, '15:00'), active: false }],
+  ['a span that begins at the end of the other', buildWeeklySchedule(1, '17:00')],
+  ['another weekday', buildWeeklySchedule(2, '15:00')],
+  ['an inactive schedule', { ...buildWeeklySchedule(1, '15:00'), active: false }],
   ['a manual schedule', buildManualSchedule('Tea', [{}], { startTime: '15:00', weekdays: [1] })],
-  ['a once-date on another weekday', buildOnce('2027-06-08', '15:00')],
-  ['a once-date in the past', buildOnce('2027-01-04', '15:00')],
+  ['a once-date on another weekday', buildOnceSchedule('2027-06-08', '15:00')],
+  ['a once-date in the past', buildOnceSchedule('2027-01-04', '15:00')],
 ])('finds no overlap with %s', (_, other) => {
-  expect(countOverlapsBothWays(buildWeekly(1, '15:00'), other)).toEqual([0, 0]);
+  expect(countOverlapsBothWays(buildWeeklySchedule(1, '15:00'), other)).toEqual([0, 0]);
 });
 
 it.each([

@@ -1,6 +1,6 @@
 import { launchApp, startManualRun } from '@test/launchApp';
 
-it('keeps the interface language apart from the spoken language', async () => {
+it('sets the interface language independently of the spoken language', async () => {
   const { services, speaker } = await startManualRun([{}], {
     settings: { interfaceLanguage: 'de-DE', language: 'sv-SE' },
   });

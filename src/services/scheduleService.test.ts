@@ -81,13 +81,21 @@ describe('saving', () => {
     await expect(services.schedules.saveSchedule(EVENING)).rejects.toThrow('errors.scheduleLimit');
   });
 
-  it('rejects and changes nothing if the write fails', async () => {
+  it('rejects if the write fails', async () => {
     const { device, services } = await launchApp({ schedules: [EVENING] });
     device.storage.isWriteFailing = true;
 
     await expect(services.schedules.saveSchedule({ ...EVENING, name: 'Late' })).rejects.toThrow(
       'errors.storageWriteFailed',
     );
+  });
+
+  it('changes nothing if the write fails', async () => {
+    const { device, services } = await launchApp({ schedules: [EVENING] });
+    device.storage.isWriteFailing = true;
+
+    await Promise.allSettled([services.schedules.saveSchedule({ ...EVENING, name: 'Late' })]);
+
     expect(services.stores.schedules.getValue()).toMatchObject([{ name: 'Evening' }]);
   });
 });

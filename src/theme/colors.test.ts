@@ -10,7 +10,7 @@ function getLuminance(color: string) {
   return 0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5);
 }
 
-function getContrast(foreground: string, background: string) {
+function getContrastRatio(foreground: string, background: string) {
   const ratio = (getLuminance(foreground) + 0.05) / (getLuminance(background) + 0.05);
   return Math.max(ratio, 1 / ratio);
 }
@@ -31,20 +31,20 @@ describe.each([
   ['dark', DARK_PALETTE],
 ])('the %s palette', (_name, palette) => {
   it.each(TEXT_TOKENS.flatMap((text) => SURFACE_TOKENS.map((surface) => [text, surface] as const)))(
-    'has 7:1 for %s on %s',
+    'has 7:1 contrast for %s on %s',
     (text, surface) => {
-      expect(getContrast(palette[text], palette[surface])).toBeGreaterThanOrEqual(7);
+      expect(getContrastRatio(palette[text], palette[surface])).toBeGreaterThanOrEqual(7);
     },
   );
 
-  it.each(FILL_PAIRS)('has 4.5:1 for %s on %s', (text, fill) => {
-    expect(getContrast(palette[text], palette[fill])).toBeGreaterThanOrEqual(4.5);
+  it.each(FILL_PAIRS)('has 4.5:1 contrast for %s on %s', (text, fill) => {
+    expect(getContrastRatio(palette[text], palette[fill])).toBeGreaterThanOrEqual(4.5);
   });
 });
 
 it.each(Object.entries({ ...CLOCK_THEMES, alarm: ALARM_COLORS }))(
-  'has 7:1 at both ends of the %s gradient',
+  'has 7:1 contrast at both ends of the %s gradient',
   (_name, { text, gradient }) => {
-    expect(Math.min(...gradient.map((color) => getContrast(text, color)))).toBeGreaterThanOrEqual(7);
+    expect(Math.min(...gradient.map((color) => getContrastRatio(text, color)))).toBeGreaterThanOrEqual(7);
   },
 );

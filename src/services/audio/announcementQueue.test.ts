@@ -68,7 +68,7 @@ describe('audio focus', () => {
 });
 
 describe('a call across two announcements and a finish event', () => {
-  async function makeCall() {
+  async function simulateCall() {
     const app = await startManualRun([{ durationSec: 120 }, {}]);
     app.device.audioSession.hasCall = true;
     await app.clock.advanceTime(150_000);
@@ -78,13 +78,13 @@ describe('a call across two announcements and a finish event', () => {
   }
 
   it('is silent and leaves no backlog', async () => {
-    const { device } = await makeCall();
+    const { device } = await simulateCall();
 
     expect(listTimedAudio(device)).toEqual(['12:00:00 2 minutes remaining', '12:03:00 9 minutes remaining']);
   });
 
   it('vibrates for the finish event', async () => {
-    const { device } = await makeCall();
+    const { device } = await simulateCall();
 
     expect(device.vibrator.patterns).toEqual(['finish']);
   });
@@ -144,17 +144,18 @@ describe('50 runs that announce every 10 s for 10 minutes', () => {
     return startManualRuns(names.map((name) => buildManualSchedule(name, [{ frequencySec: 10 }])));
   }
 
-  it('are all heard in every 100 s, of which one announcement of each takes 75 s', async () => {
+  // One utterance for each run takes 50 × 1.5 s = 75 s.
+  it('are each announced in every 100 s interval', async () => {
     const { clock, log, speaker } = await startOverload();
-    const heardRunCounts = [];
+    const announcedRunCounts = [];
 
     for (let index = 0; index < 5; index += 1) {
       await clock.advanceTime(100_000);
-      heardRunCounts.push(new Set(speaker.spokenTexts.map((text) => text.split(',')[0])).size);
+      announcedRunCounts.push(new Set(speaker.spokenTexts.map((text) => text.split(',')[0])).size);
       log.events = [];
     }
 
-    expect(heardRunCounts).toEqual([50, 50, 50, 50, 50]);
+    expect(announcedRunCounts).toEqual([50, 50, 50, 50, 50]);
   });
 
   it('leave only their 50 finish events in the queue, and lose none', async () => {

@@ -33,7 +33,7 @@ describe('a pre-sound', () => {
   it.each([
     ['10 s', 60, '12:00:10 10 minutes remaining'],
     ['half the frequency', 12, '12:00:06 10 minutes remaining'],
-  ])('is cut at %s', async (_, frequencySec, expectedSpeech) => {
+  ])('is truncated at %s', async (_, frequencySec, expectedSpeech) => {
     const { clock, device } = await startManualRun([{ preSoundId: 'song', frequencySec }], { sounds });
 
     await clock.advanceTime(11_000);
@@ -131,7 +131,7 @@ describe('speech', () => {
     expect(speaker.lastOptions).toMatchObject({ ...settings, voiceId: 'voice-de-DE' });
   });
 
-  it('gets enough time for a long message at a slow rate', async () => {
+  it('does not time out for a long message at a slow rate', async () => {
     const { clock, log } = await startManualRun([{ mode: 'message', message: 'a'.repeat(200) }], {
       settings: { rate: 0.5 },
       prepareDevice: ({ speaker }) => (speaker.speechDurationMs = 80_000),
@@ -143,7 +143,7 @@ describe('speech', () => {
   });
 
   it.each([
-    ['is not cut if a slow voice needs 12 s', 12_000, ['10 minutes remaining']],
+    ['does not time out if a slow voice needs 12 s', 12_000, ['10 minutes remaining']],
     ['times out if it begins and never ends', Infinity, ['10 minutes remaining', 'beep: failure_beep.wav']],
   ])('%s', async (_, speechDurationMs, expectedAudio) => {
     const { clock, log } = await startManualRun([{}], {
@@ -180,7 +180,7 @@ describe('an engine that hangs for 45 s of announcements every 10 s', () => {
     expect(log.listEvents('beep')).toHaveLength(4);
   });
 
-  it('shows the banner', async () => {
+  it('sets hasEngineFailed', async () => {
     const { services } = await hangEngine();
 
     expect(services.voices.state.getState().hasEngineFailed).toBe(true);
@@ -194,7 +194,7 @@ describe('an engine that hangs for 45 s of announcements every 10 s', () => {
     expect(speaker.spokenTexts).toEqual(['10 seconds remaining']);
   });
 
-  it('clears the banner when speech works again', async () => {
+  it('clears hasEngineFailed when speech works again', async () => {
     const { clock, services } = await hangEngine();
 
     await clock.advanceTime(14_000);

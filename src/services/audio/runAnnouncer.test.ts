@@ -103,10 +103,10 @@ describe('rounds', () => {
 });
 
 describe('the final count', () => {
-  const COUNTED = { ...WORK, hasFinalCount: true, frequencySec: 20 };
+  const FINAL_COUNT_PERIOD = { ...WORK, hasFinalCount: true, frequencySec: 20 };
 
   it('speaks 3, 2, 1 on the second and does not delay the next period', async () => {
-    const { clock, device } = await startManualRun([COUNTED, REST], {
+    const { clock, device } = await startManualRun([FINAL_COUNT_PERIOD, REST], {
       prepareDevice: ({ speaker }) => (speaker.speechDurationMs = 2500),
     });
 
@@ -121,7 +121,7 @@ describe('the final count', () => {
   });
 
   it('omits a count while an announcement is being spoken', async () => {
-    const { clock, speaker } = await startManualRun([{ ...COUNTED, frequencySec: 16 }], {
+    const { clock, speaker } = await startManualRun([{ ...FINAL_COUNT_PERIOD, frequencySec: 16 }], {
       prepareDevice: (device) => (device.speaker.speechDurationMs = 1900),
     });
 
@@ -131,7 +131,7 @@ describe('the final count', () => {
   });
 
   it('omits counts whose wake-up is 900 ms late', async () => {
-    const { clock, speaker } = await startManualRun([COUNTED], {
+    const { clock, speaker } = await startManualRun([FINAL_COUNT_PERIOD], {
       prepareDevice: ({ wakeUpTimer }) => (wakeUpTimer.latencyMs = 900),
     });
 

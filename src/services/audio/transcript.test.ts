@@ -1,6 +1,6 @@
 import { startManualRun } from '@test/launchApp';
 
-it('keeps the last announcement of a run apart from the last text', async () => {
+it('stores the last announcement of a run separately from lastText', async () => {
   const { clock, services } = await startManualRun([{}]);
 
   void services.audio.speakTime();
@@ -10,7 +10,7 @@ it('keeps the last announcement of a run apart from the last text', async () => 
   expect([lastText, ...Object.values(lastTextByRunId)]).toEqual(['It is 12 hundred', '10 minutes remaining']);
 });
 
-it('shows an announcement that the engine refused', async () => {
+it('records an announcement that the engine refused', async () => {
   const { services } = await startManualRun([{}], {
     prepareDevice: ({ speaker }) => (speaker.state = 'failing'),
   });

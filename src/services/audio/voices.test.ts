@@ -5,8 +5,8 @@ import { listUsableVoices, matchesRegion, selectVoice } from './voices';
 
 describe('listUsableVoices', () => {
   it.each([
-    ['lists the own region before another', 'pt-BR', ['pt-PT', 'es-ES', 'pt_BR'], ['pt_BR', 'pt-PT']],
-    ['lists the own region before a numeric one', 'es-ES', ['es-419', 'es-ES'], ['es-ES', 'es-419']],
+    ["lists the locale's region before another", 'pt-BR', ['pt-PT', 'es-ES', 'pt_BR'], ['pt_BR', 'pt-PT']],
+    ["lists the locale's region before a numeric one", 'es-ES', ['es-419', 'es-ES'], ['es-ES', 'es-419']],
     ['omits Cantonese for zh-CN', 'zh-CN', ['zh-HK', 'yue-CN', 'zh-yue', 'zh-TW', 'cmn'], ['cmn', 'zh-TW']],
   ] as const)('%s', (_, locale, languages, expectedLanguages) => {
     const voices = languages.map((language) => createVoice(language));
@@ -19,7 +19,7 @@ describe('listUsableVoices', () => {
   });
 });
 
-it('reports a voice of another region', () => {
+it('does not match the region of a de-AT voice with de-DE', () => {
   expect(matchesRegion(createVoice('de-AT'), 'de-DE')).toBe(false);
 });
 
@@ -39,6 +39,14 @@ it('beeps instead of speaking another language, until a voice is installed', asy
   await clock.advanceTime(60_000);
 
   expect(listTimedAudio(device)).toEqual(['12:00:00 beep', '12:01:00 9 minutes remaining']);
+});
+
+it('resets an engine that refuses an utterance', async () => {
+  const { device } = await startManualRun([{}], {
+    prepareDevice: ({ speaker }) => (speaker.state = 'failing'),
+  });
+
+  expect(device.speaker.resetCount).toBe(1);
 });
 
 it('reports an engine whose voice list never arrives as failed', async () => {

@@ -8,8 +8,8 @@ import { runUntilSettled } from '@test/fixtures/backups';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { ZipReader } from './zipReader';
 
-/** Returns reproducible bytes that do not compress. */
-function createNoise(sizeBytes: number): Uint8Array {
+/** Returns the same bytes for the same `sizeBytes`. */
+function createIncompressibleBytes(sizeBytes: number): Uint8Array {
   return new Uint8Array(createHash('shake128', { outputLength: sizeBytes }).digest());
 }
 
@@ -21,8 +21,8 @@ async function readZippedContent(content: Uint8Array, level: 0 | 6, overrides: P
   const [entry] = await readZipDirectory(source);
   if (!entry) throw new Error('The archive has no entry');
 
-  const read = jest.spyOn(source, 'read');
-  const startTimeout = jest.spyOn(device.clock, 'startTimeout');
+  const readSpy = jest.spyOn(source, 'read');
+  const startTimeoutSpy = jest.spyOn(device.clock, 'startTimeout');
   const chunks: Uint8Array[] = [];
   const reading = new ZipReader(source, device.clock).readEntry(
     { ...entry, ...overrides },
@@ -32,13 +32,13 @@ async function readZippedContent(content: Uint8Array, level: 0 | 6, overrides: P
   return {
     error,
     chunks,
-    readLengths: read.mock.calls.map(([, length]) => length),
-    yieldCount: startTimeout.mock.calls.length,
+    readLengths: readSpy.mock.calls.map(([, length]) => length),
+    yieldCount: startTimeoutSpy.mock.calls.length,
   };
 }
 
 describe.each([0, 6] as const)('an entry at compression level %d', (level) => {
-  const content = createNoise(1_200_000);
+  const content = createIncompressibleBytes(1_200_000);
 
   it('arrives unchanged', async () => {
     const { chunks } = await readZippedContent(content, level);

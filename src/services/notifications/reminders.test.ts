@@ -90,7 +90,7 @@ describe('on iOS', () => {
     expect(listReminders(device)).toEqual(['2027-01-11 12:10 Tea', '2027-01-11 12:30 Tea']);
   });
 
-  it('withdraws a period end that the app has announced', async () => {
+  it('cancels a period end that the app has announced', async () => {
     const { clock, device } = await startManualRun([{}, {}], { prepareDevice });
 
     await clock.advanceTime(600_000);
@@ -98,7 +98,7 @@ describe('on iOS', () => {
     expect(listReminders(device)).toEqual(['2027-01-11 12:20 Tea']);
   });
 
-  it('withdraws the period ends of a paused run', async () => {
+  it('cancels the period ends of a paused run', async () => {
     const { device, schedule, services } = await startManualRun([{}], { prepareDevice });
 
     services.controls.pauseRun(schedule.id);

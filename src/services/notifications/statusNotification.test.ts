@@ -80,19 +80,23 @@ it('reports no pending events while everything is paused', async () => {
   expect(device.notifier.status).toMatchObject({ title: '1 schedule paused', hasPendingEvents: false });
 });
 
-it('names a ringing alarm and offers Dismiss and Snooze', async () => {
+it('names a ringing alarm', async () => {
   const { clock, device } = await startManualRun([{ finishEvent: 'alarm' }]);
 
   await clock.advanceTime(600_000);
 
-  expect(device.notifier.status).toMatchObject({
-    title: 'Alarm: Tea',
-    isAlarmRinging: true,
-    actions: [{ label: 'Dismiss' }, { label: 'Snooze' }],
-  });
+  expect(device.notifier.status).toMatchObject({ title: 'Alarm: Tea', isAlarmRinging: true });
 });
 
-it('keeps the process running for the timing test on a device without a service', async () => {
+it('offers Dismiss and Snooze while an alarm rings', async () => {
+  const { clock, device } = await startManualRun([{ finishEvent: 'alarm' }]);
+
+  await clock.advanceTime(600_000);
+
+  expect(listActionLabels(device)).toEqual(['Dismiss', 'Snooze']);
+});
+
+it('reports pending events during the timing test on a device without a service', async () => {
   const { device, services } = await launchApp({
     prepareDevice: ({ capabilities }) => (capabilities.backgroundMode = 'audioSession'),
   });

@@ -18,7 +18,7 @@ async function listSpeechAfterAlarm(periods: Partial<Period>[]): Promise<string[
   return speaker.spokenTexts;
 }
 
-it('stops the current playback', async () => {
+it('rings on time during an utterance', async () => {
   const { clock, device } = await startManualRun([{ ...ALARM_PERIOD, mode: 'time', frequencySec: 59 }], {
     prepareDevice: ({ speaker }) => (speaker.speechDurationMs = 5000),
   });
@@ -26,6 +26,18 @@ it('stops the current playback', async () => {
   await clock.advanceTime(60_000);
 
   expect(listTimedAudio(device).slice(1)).toEqual(['12:00:59 It is 12 hundred', '12:01:00 alarmStart']);
+});
+
+it('stops the current utterance', async () => {
+  const { clock, device } = await startManualRun([{ ...ALARM_PERIOD, mode: 'time', frequencySec: 59 }], {
+    prepareDevice: ({ speaker }) => (speaker.speechDurationMs = 5000),
+  });
+  await clock.advanceTime(59_999);
+  const stopSpeech = jest.spyOn(device.speaker, 'stop');
+
+  await clock.advanceTime(1);
+
+  expect(stopSpeech).toHaveBeenCalledTimes(1);
 });
 
 describe('after an alarm', () => {

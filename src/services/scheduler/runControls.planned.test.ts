@@ -38,7 +38,7 @@ describe('stopping a planned run', () => {
     expect(services.stores.schedules.findSchedule(EVENING.id)?.active).toBe(true);
   });
 
-  it('holds across a relaunch', async () => {
+  it('persists across a relaunch', async () => {
     const app = await launchRunningEvening();
     app.services.controls.stopRun(EVENING.id);
     await app.clock.advanceTime(0);
@@ -48,7 +48,7 @@ describe('stopping a planned run', () => {
     expect(stores.runs.getValue().runs).toEqual([]);
   });
 
-  it('holds across a rename', async () => {
+  it('persists across a rename', async () => {
     const { services } = await launchRunningEvening();
     services.controls.stopRun(EVENING.id);
 

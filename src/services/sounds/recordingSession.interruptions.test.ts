@@ -54,13 +54,12 @@ describe('a recording is stopped and kept', () => {
   });
 
   it('when an alarm rings', async () => {
-    const { session, clock, log } = await openRecorderDuringRun({ finishEvent: 'alarm' });
+    const { session, clock } = await openRecorderDuringRun({ finishEvent: 'alarm' });
 
     await session.start();
     await clock.advanceTime(10_000);
 
     expect(session.state.getState()).toMatchObject({ status: 'recorded', recording: { durationMs: 10_000 } });
-    expect(log.listEvents('alarmStart')).toHaveLength(1);
   });
 
   it('when the app leaves the foreground', async () => {
@@ -73,6 +72,15 @@ describe('a recording is stopped and kept', () => {
 
     expect(session.state.getState()).toMatchObject({ status: 'recorded', recording: { durationMs: 3000 } });
   });
+});
+
+it('rings an alarm that is due during a recording', async () => {
+  const { session, clock, log } = await openRecorderDuringRun({ finishEvent: 'alarm' });
+
+  await session.start();
+  await clock.advanceTime(10_000);
+
+  expect(log.listEvents('alarmStart')).toHaveLength(1);
 });
 
 describe.each([
@@ -122,7 +130,7 @@ describe('an unreliable device', () => {
     expect(session.state.getState()).toMatchObject({ status: 'failed', recording: null });
   });
 
-  it('yields the elapsed time when the probe does not answer', async () => {
+  it('yields the elapsed time when the probe never settles', async () => {
     const { session, clock, device } = await openRecorderDuringRun();
     device.soundProbe.getDurationMs = createPendingPromise;
     await session.start();

@@ -23,12 +23,19 @@ describe('renameSound', () => {
 });
 
 describe('deleteSound', () => {
-  it('removes the record and its file', async () => {
-    const { services, device } = await launchApp({ sounds });
+  it('removes the record', async () => {
+    const { services } = await launchApp({ sounds });
 
     await services.sounds.deleteSound('gong');
 
     expect(services.stores.sounds.getValue()).toMatchObject([{ id: 'bell' }]);
+  });
+
+  it('deletes the file', async () => {
+    const { services, device } = await launchApp({ sounds });
+
+    await services.sounds.deleteSound('gong');
+
     expect(device.files.listUris()).toEqual(['file:///documents/sounds/bell.mp3']);
   });
 

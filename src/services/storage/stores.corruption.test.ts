@@ -3,7 +3,7 @@ import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { launchWithFixture, STORAGE_FIXTURE } from '@test/fixtures/storageFixture';
 import { relaunchAt } from '@test/launchApp';
 
-const BAD_JSON = '{"version":1,"data":[{"id":';
+const INVALID_JSON = '{"version":1,"data":[{"id":';
 
 function launchWithText(key: string, text: string) {
   return launchWithFixture(({ storage }) => storage.values.set(key, text));
@@ -20,14 +20,17 @@ function listRecoveryCopies({ storage }: FakeDevice, key: string): string[] {
 }
 
 describe.each(Object.keys(STORAGE_FIXTURE))('corrupt key %s', (key) => {
-  it.each([BAD_JSON, '', 'null', '{"version":1,"data":7}'])('copies %j to a recovery key', async (text) => {
-    const { device } = await launchWithText(key, text);
+  it.each([INVALID_JSON, '', 'null', '{"version":1,"data":7}'])(
+    'copies %j to a recovery key',
+    async (text) => {
+      const { device } = await launchWithText(key, text);
 
-    expect(listRecoveryCopies(device, key)).toEqual([text]);
-  });
+      expect(listRecoveryCopies(device, key)).toEqual([text]);
+    },
+  );
 
-  it('shows the banner at that launch only', async () => {
-    const app = await launchWithText(key, BAD_JSON);
+  it('sets hasCorruptData at that launch only', async () => {
+    const app = await launchWithText(key, INVALID_JSON);
 
     const launches = [app.services, await relaunchAt(app, parseBerlinTime('12:00'))];
 
@@ -38,7 +41,7 @@ describe.each(Object.keys(STORAGE_FIXTURE))('corrupt key %s', (key) => {
   });
 
   it('does not silence a schedule that is intact', async () => {
-    const { clock, speaker } = await launchWithText(key, BAD_JSON);
+    const { clock, speaker } = await launchWithText(key, INVALID_JSON);
 
     await clock.advanceTo(parseBerlinTime('15:01'));
 
@@ -88,9 +91,9 @@ it('drops a paused run without a pause instant, which could not be resumed', asy
   expect(services.stores.runs.getValue().runs).toEqual([]);
 });
 
-it('does not overwrite bad JSON that it could not copy', async () => {
+it('refuses to overwrite invalid JSON that it could not copy', async () => {
   const { device, services } = await launchWithFixture(({ storage }) => {
-    storage.values.set('sounds', BAD_JSON);
+    storage.values.set('sounds', INVALID_JSON);
     storage.isWriteFailing = true;
   });
   device.storage.isWriteFailing = false;

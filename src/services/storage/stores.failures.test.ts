@@ -47,7 +47,7 @@ describe('a failed read', () => {
     await expect(services.stores.sounds.save(() => [])).resolves.toBeUndefined();
   });
 
-  it('is repeated without the user, so that the schedule still starts', async () => {
+  it('is retried automatically, so that the schedule still starts', async () => {
     const { clock, device } = await launchWithUnreadableKey(`periods:${EVENING.id}`);
 
     device.storage.unreadableKeys.clear();
@@ -56,7 +56,7 @@ describe('a failed read', () => {
     expect(listTimedSpeech(device)).toEqual(['15:00:00 120 minutes remaining']);
   });
 
-  it('costs 10 wake-ups in a day if it never succeeds', async () => {
+  it('causes 10 wake-ups in a day if it never succeeds', async () => {
     const { clock, device } = await launchWithUnreadableKey(`periods:${EVENING.id}`);
 
     await clock.advanceTime(86_400_000);
