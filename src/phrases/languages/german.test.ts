@@ -13,6 +13,7 @@ it.each([
   [german.formatTime(21, 21, false), 'Es ist 9 Uhr 21 abends'],
   [german.formatRemaining(60), 'Noch eine Minute'],
   [german.formatRemaining(21 * 60), 'Noch 21 Minuten'],
+  [german.formatRemaining(101 * 60), 'Noch hundertundein Minuten'],
   [german.formatRemaining(3 * 3600 + 1), 'Noch 3 Stunden und eine Sekunde'],
   [german.formatElapsed(60), 'Eine Minute ist vergangen'],
   [german.formatElapsed(60 + 30), 'Eine Minute und 30 Sekunden sind vergangen'],

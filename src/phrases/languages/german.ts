@@ -10,7 +10,8 @@ const NOUNS: UnitNouns = {
   second: { one: 'Sekunde', other: 'Sekunden' },
 };
 
-const FEMININE_NUMERALS: Numerals = { words: { 1: 'eine' } };
+/** Before a plural noun, 101 ends in the uninflected "ein". */
+const FEMININE_NUMERALS: Numerals = { words: { 1: 'eine', 101: 'hundertundein' } };
 const CLOCK_HOUR_NUMERALS: Numerals = { words: { 0: 'null', 1: 'ein' } };
 const CLOCK_MINUTE_NUMERALS: Numerals = { words: { 1: 'eins' } };
 
