@@ -14,7 +14,7 @@ it.each([
   [italian.formatElapsed(1), 'È passato un secondo'],
   [italian.formatElapsed(2 * 60), 'Sono passati 2 minuti'],
   [italian.formatElapsed(3 * 3600), 'Sono passate 3 ore'],
-  [italian.formatElapsed(3 * 3600 + 60), 'Sono passati 3 ore e un minuto'],
+  [italian.formatElapsed(3 * 3600 + 60), 'Sono passate 3 ore e un minuto'],
   [italian.formatRound(3, 8), 'Round 3 di 8'],
   [italian.formatStarted('Tea'), 'Tea, si comincia'],
   [italian.formatFinished('Tea'), 'Tea, tempo scaduto'],

@@ -26,8 +26,9 @@ function formatDuration(durationSec: number): string {
   return joinWithConjunction(splitDuration(durationSec).map(formatQuantity), 'e');
 }
 
+/** The participle takes the gender of the first component of the duration. */
 function getElapsedVerb(durationSec: number): string {
-  const isFeminine = splitDuration(durationSec).every(({ unit }) => unit === 'hour');
+  const isFeminine = splitDuration(durationSec)[0].unit === 'hour';
   if (isSingularDuration(durationSec)) return isFeminine ? 'È passata' : 'È passato';
   return isFeminine ? 'Sono passate' : 'Sono passati';
 }
