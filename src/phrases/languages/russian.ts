@@ -50,7 +50,10 @@ export const russian: PhraseBook = {
     if (hour === 0 && minute === 0) return 'Сейчас полночь';
     if (hour === 12 && minute === 0) return 'Сейчас полдень';
     if (hour24) return formatClockTime(hour, minute);
-    return `${formatClockTime(convertTo12Hour(hour), minute)} ${getDayPeriodName(DAY_PERIODS, hour)}`;
+    const clockHour = convertTo12Hour(hour);
+    // Before a day period, one o'clock has no numeral: "час ночи".
+    const time = clockHour === 1 && minute === 0 ? 'Сейчас час' : formatClockTime(clockHour, minute);
+    return `${time} ${getDayPeriodName(DAY_PERIODS, hour)}`;
   },
   formatElapsed: (durationSec) => formatDurationSentence(ELAPSED_VERB, durationSec),
   formatRemaining: (durationSec) => formatDurationSentence(REMAINING_VERB, durationSec),
