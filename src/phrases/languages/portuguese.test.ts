@@ -30,7 +30,8 @@ it.each([
 it.each([
   [brazilianPortuguese.formatTime(0, 5, false), 'É meia-noite e 5'],
   [brazilianPortuguese.formatTime(2, 0, false), 'São duas horas da madrugada'],
-  [brazilianPortuguese.formatTime(13, 5, false), 'É uma hora e 5 da tarde'],
+  [brazilianPortuguese.formatTime(13, 5, false), 'É uma hora e 5 minutos da tarde'],
+  [brazilianPortuguese.formatTime(22, 1, false), 'São 10 horas e 1 minuto da noite'],
   [brazilianPortuguese.formatTime(1, 1, true), 'É uma hora e 1 minuto'],
   [brazilianPortuguese.formatTime(20, 1, true), 'São 20 horas e 1 minuto'],
   [brazilianPortuguese.formatRemaining(2 * 60), 'Faltam 2 minutos'],

@@ -30,29 +30,30 @@ function formatDuration(durationSec: number): string {
   return joinWithConjunction(splitDuration(durationSec).map(formatQuantity), 'e');
 }
 
-function formatHour(hour: number, { hasHourNoun }: { hasHourNoun: boolean }): string {
-  const hourText = hasHourNoun
-    ? formatQuantity({ count: hour, unit: 'hour' })
-    : spellNumber(FEMININE_NUMERALS, hour);
-  return `${hour === 1 ? 'É' : 'São'} ${hourText}`;
+function getClockVerb(hour: number): string {
+  return hour === 1 ? 'É' : 'São';
 }
 
-/** Always includes the hour noun, because "20 e 1" is heard as 21. */
-function format24HourTime(hour: number, minute: number): string {
-  const hourText = NAMED_HOURS[hour] ?? formatHour(hour, { hasHourNoun: true });
+/** "São 20 horas e 1 minuto". The 24-hour clock always needs the nouns, because "20 e 1" is heard as 21. */
+function formatTimeWithNouns(hour: number, minute: number): string {
+  const hourText =
+    NAMED_HOURS[hour] ?? `${getClockVerb(hour)} ${formatQuantity({ count: hour, unit: 'hour' })}`;
   return minute === 0 ? hourText : `${hourText} e ${formatQuantity({ count: minute, unit: 'minute' })}`;
 }
 
-function format12HourTime(hour: number, minute: number, options: { hasHourNoun: boolean }): string {
+function format12HourTime(hour: number, minute: number, { hasNouns }: { hasNouns: boolean }): string {
   const namedHour = NAMED_HOURS[hour];
-  const hourText = namedHour ?? formatHour(convertTo12Hour(hour), options);
-  const time = minute === 0 ? hourText : `${hourText} e ${minute}`;
-  return namedHour ? time : `${time} ${getDayPeriodName(DAY_PERIODS, hour)}`;
+  if (namedHour) return minute === 0 ? namedHour : `${namedHour} e ${minute}`;
+  const clockHour = convertTo12Hour(hour);
+  const time = hasNouns
+    ? formatTimeWithNouns(clockHour, minute)
+    : `${getClockVerb(clockHour)} ${spellNumber(FEMININE_NUMERALS, clockHour)} e ${minute}`;
+  return `${time} ${getDayPeriodName(DAY_PERIODS, hour)}`;
 }
 
 export const europeanPortuguese: PhraseBook = {
   formatTime: (hour, minute, hour24) =>
-    hour24 ? format24HourTime(hour, minute) : format12HourTime(hour, minute, { hasHourNoun: minute === 0 }),
+    hour24 ? formatTimeWithNouns(hour, minute) : format12HourTime(hour, minute, { hasNouns: minute === 0 }),
   formatElapsed: (durationSec) =>
     `${isSingularDuration(durationSec) ? 'Passou' : 'Passaram'} ${formatDuration(durationSec)}`,
   formatRemaining: (durationSec) =>
@@ -72,7 +73,7 @@ export const europeanPortuguese: PhraseBook = {
 export const brazilianPortuguese: PhraseBook = {
   ...europeanPortuguese,
   formatTime: (hour, minute, hour24) =>
-    hour24 ? format24HourTime(hour, minute) : format12HourTime(hour, minute, { hasHourNoun: true }),
+    hour24 ? formatTimeWithNouns(hour, minute) : format12HourTime(hour, minute, { hasNouns: true }),
   formatRound: (roundNumber, roundCount) => `Rodada ${roundNumber} de ${roundCount}`,
   noRuns: 'Nenhuma rotina está em andamento',
   timingTest: 'Este é o aviso de teste com a tela desligada.',
