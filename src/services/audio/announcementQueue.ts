@@ -24,7 +24,7 @@ export class AnnouncementQueue {
   constructor(private readonly dependencies: PlaybackDependencies) {}
 
   enqueue(item: QueueItem): void {
-    this.waiting.addItem(item)?.onSettled?.({ status: this.isBlockedByUser() ? 'dropped' : 'expired' });
+    this.waiting.addItem(item)?.onSettled?.({ status: this.isRecordingOrRinging() ? 'dropped' : 'expired' });
     if (item.kind === 'alarm') this.interruptCurrent();
     this.startDraining();
   }
@@ -52,7 +52,7 @@ export class AnnouncementQueue {
     };
   }
 
-  private isBlockedByUser(): boolean {
+  private isRecordingOrRinging(): boolean {
     return this.endRecording !== null || this.current?.entry.item.kind === 'alarm';
   }
 
@@ -76,10 +76,10 @@ export class AnnouncementQueue {
   }
 
   private startDraining(): void {
-    if (!this.isBusy.getState() && this.canPlay()) void this.drain();
+    if (!this.isBusy.getState() && this.canPlay()) void this.drainQueue();
   }
 
-  private async drain(): Promise<void> {
+  private async drainQueue(): Promise<void> {
     const { audioSession, wakeLock, clock } = this.dependencies.device;
     const releaseWakeLock = wakeLock.acquire();
     this.isBusy.setState(true);
@@ -131,7 +131,7 @@ export class AnnouncementQueue {
       // An item that throws must not silence the items behind it.
       (): QueueOutcome => ({ status: 'failed' }),
     );
-    // Whoever aborted the item has already settled or requeued it.
+    // `remove` or `interruptCurrent` has already settled or requeued an aborted item.
     if (controller.signal.aborted) return;
     this.current = null;
     item.onSettled?.(outcome);

@@ -14,20 +14,20 @@ export class AudioRequests {
 
   async speakTime(): Promise<void> {
     const { device, stores } = this.dependencies;
-    await this.speak(() => getTimeText(device.clock.getNow(), stores.settings.getValue(), device.clock));
+    await this.speakText(() => getTimeText(device.clock.getNow(), stores.settings.getValue(), device.clock));
   }
 
   async repeatText(text: string): Promise<void> {
-    await this.speak(() => text);
+    await this.speakText(() => text);
   }
 
   /** Speaks the status of one run, or of every run. Each is its own item, so due events can come between. */
   async speakStatus(scheduleId?: string): Promise<void> {
     const { stores } = this.dependencies;
     const scheduleIds = scheduleId ? [scheduleId] : stores.runs.getValue().runs.map((run) => run.scheduleId);
-    if (scheduleIds.length === 0) await this.speak(() => this.getIdleStatusText());
+    if (scheduleIds.length === 0) await this.speakText(() => this.getIdleStatusText());
     for (const id of scheduleIds) {
-      const { status } = await this.speak(() => this.getRunStatusText(id));
+      const { status } = await this.speakText(() => this.getRunStatusText(id));
       if (status !== 'played') return;
     }
   }
@@ -36,7 +36,7 @@ export class AudioRequests {
     const { stores, transcript } = this.dependencies;
     const getText = (): string | null =>
       transcript.record(getPhraseBook(stores.settings.getValue().language).voiceSample);
-    await this.enqueue('preview', (playback) => playback.speak(getText));
+    await this.enqueueRequest('preview', (playback) => playback.speak(getText));
   }
 
   /** Returns a typical announcement of `period`: the second one in elapsed mode, otherwise the first. */
@@ -52,7 +52,7 @@ export class AudioRequests {
   }
 
   async previewPeriod(period: Period, scheduleName: string): Promise<void> {
-    await this.enqueue('preview', async (playback) => {
+    await this.enqueueRequest('preview', async (playback) => {
       await playback.playSound(period.preSoundId, getPreSoundLimitMs(period.frequencySec));
       if (period.mode === 'record' && (await playback.playSound(period.recordId))) return;
       await playback.speak(() => this.getPreviewText(period, scheduleName));
@@ -75,7 +75,7 @@ export class AudioRequests {
 
   private async previewAudio(play: (playback: Playback) => Promise<boolean>): Promise<boolean> {
     let isPlayable = true;
-    await this.enqueue('preview', async (playback) => {
+    await this.enqueueRequest('preview', async (playback) => {
       isPlayable = await play(playback);
     });
     return isPlayable;
@@ -98,13 +98,13 @@ export class AudioRequests {
       : null;
   }
 
-  private speak(getText: () => string | null): Promise<QueueOutcome> {
-    return this.enqueue('request', (playback) =>
+  private speakText(getText: () => string | null): Promise<QueueOutcome> {
+    return this.enqueueRequest('request', (playback) =>
       playback.speak(() => this.dependencies.transcript.record(getText())),
     );
   }
 
-  private enqueue(kind: 'request' | 'preview', play: QueueItem['play']): Promise<QueueOutcome> {
+  private enqueueRequest(kind: 'request' | 'preview', play: QueueItem['play']): Promise<QueueOutcome> {
     const { queue, device } = this.dependencies;
     queue.remove(isUserRequest);
     return new Promise((resolve) =>

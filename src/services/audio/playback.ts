@@ -6,7 +6,7 @@ import type { Stores } from '../storage/stores';
 import { waitForResult, type WaitResult } from '../waitForResult';
 import type { VoiceCatalog } from './voices';
 
-/** The time that an engine or a player gets to begin. */
+/** The timeout for an engine or a player to become audible. */
 const START_TIMEOUT_MS = 5000;
 /** UTF-8 length tracks spoken length across scripts: a CJK character is three bytes and a whole syllable. */
 const SPEECH_TIMEOUT_PER_BYTE_MS = 150;
@@ -31,7 +31,7 @@ function getSpeechTimeoutMs(text: string, rate: number): number {
 export class Playback {
   /** When the first sound or word became audible. */
   startedAt: number | null = null;
-  /** Why speech was not heard, if it was not. */
+  /** The cause of failed or omitted speech; otherwise null. */
   speechFault: 'failed' | 'expired' | 'dropped' | null = null;
   stream: AudioStream;
 

@@ -10,7 +10,11 @@ import type { Playback } from './playback';
  */
 type QueueItemKind = 'alarm' | 'finish' | 'value' | 'message' | 'request' | 'preview' | 'count';
 
-/** "dropped" is the user's doing (stop, a call, an alarm); "expired" means that it came too late. */
+/**
+ * - "failed": the speech failed, or `play` rejected.
+ * - "expired": `expiresAt` passed, or a newer announcement replaced the item.
+ * - "dropped": the item was removed, or a call, an alarm or a recording prevented it.
+ */
 export type QueueOutcome =
   { status: 'played'; startedAt: number } | { status: 'failed' | 'expired' | 'dropped' };
 

@@ -7,15 +7,16 @@ export interface WaitingEntry {
   arrivalIndex: number;
 }
 
-function preferKind(kind: QueueItem['kind'], left: WaitingEntry, right: WaitingEntry): number {
+/** Sorts an entry of `kind` before an entry of any other kind. */
+function compareByKind(kind: QueueItem['kind'], left: WaitingEntry, right: WaitingEntry): number {
   return Number(right.item.kind === kind) - Number(left.item.kind === kind);
 }
 
 function compareEntries(left: WaitingEntry, right: WaitingEntry): number {
   return (
-    preferKind('alarm', left, right) ||
+    compareByKind('alarm', left, right) ||
     left.dueAt - right.dueAt ||
-    preferKind('finish', left, right) ||
+    compareByKind('finish', left, right) ||
     left.arrivalIndex - right.arrivalIndex
   );
 }
