@@ -22,6 +22,7 @@ import {
   type NativeViews,
   useAppContext,
 } from '@/contexts/appContext';
+import { LayoutProvider } from '@/contexts/LayoutProvider';
 import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { useSetting } from '@/hooks/useSetting';
 import { useStateAnnouncements } from '@/hooks/useStateAnnouncements';
@@ -109,7 +110,9 @@ export function App({
   return (
     <AppContext value={context}>
       <LocalizerProvider>
-        <LoadedApp />
+        <LayoutProvider>
+          <LoadedApp />
+        </LayoutProvider>
       </LocalizerProvider>
     </AppContext>
   );

@@ -1,33 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { use } from 'react';
 
-import { DRAWER_WIDTH, GUTTER, MAX_CONTENT_WIDTH, PERMANENT_DRAWER_MIN_WIDTH } from '@/theme/theme';
-
-/** Below this width, measured in unscaled text, side-by-side text no longer fits. */
-const MIN_ROW_WIDTH = 260;
-const MIN_REGULAR_HEIGHT = 740;
-
-interface Layout {
-  fontScale: number;
-  /** The width between the gutters that every screen has at least. */
-  contentWidth: number;
-  /** Whether large text requires rows to become columns. */
-  isStacked: boolean;
-  /** Whether a screen must save height to keep its primary action in view. */
-  isShort: boolean;
-  hasPermanentDrawer: boolean;
-}
+import { type Layout, LayoutContext } from '@/contexts/LayoutProvider';
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
-  // A phone in landscape, as under Clock Display, is wide but is not a tablet.
-  const hasPermanentDrawer = width >= PERMANENT_DRAWER_MIN_WIDTH && height >= 480;
-  const contentWidth =
-    Math.min(width - (hasPermanentDrawer ? DRAWER_WIDTH : 0), MAX_CONTENT_WIDTH) - 2 * GUTTER;
-  return {
-    fontScale,
-    contentWidth,
-    isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
-    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
-    hasPermanentDrawer,
-  };
+  const layout = use(LayoutContext);
+  if (!layout) throw new Error('useLayout was called outside LayoutProvider');
+  return layout;
 }

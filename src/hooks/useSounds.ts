@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/appContext';
@@ -17,13 +18,16 @@ export interface ListedSound {
 export function useSounds(): ListedSound[] {
   const { t } = useLocalizer();
   const sounds = useStore(useServices().stores.sounds.state);
-  return [
-    ...sounds,
-    ...BUILT_IN_SOUNDS.map(({ id, category, durationMs }) => ({
-      id,
-      kind: category,
-      name: t(`sounds.names.${id}`),
-      durationMs,
-    })),
-  ];
+  return useMemo(
+    () => [
+      ...sounds,
+      ...BUILT_IN_SOUNDS.map(({ id, category, durationMs }) => ({
+        id,
+        kind: category,
+        name: t(`sounds.names.${id}`),
+        durationMs,
+      })),
+    ],
+    [sounds, t],
+  );
 }

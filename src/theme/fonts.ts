@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import type { Locale } from '@/models/locale';
@@ -37,14 +38,16 @@ export function createTypeScale({ regular, medium, bold }: Typeface): MD3Theme['
   ): MD3Theme['fonts']['bodyLarge'] => ({ ...face, fontSize, lineHeight, letterSpacing: 0 });
   return {
     ...configureFonts({ config: regular }),
-    headlineMedium: createFont(bold, 28, 38),
-    titleLarge: createFont(bold, 22, 30),
-    titleMedium: createFont(bold, 18, 25),
-    titleSmall: createFont(medium, 16, 22),
-    labelLarge: createFont(bold, 16, 22),
-    labelMedium: createFont(medium, 14, 20),
-    labelSmall: createFont(bold, 14, 20),
-    bodyLarge: createFont(regular, 16, 22),
-    bodyMedium: createFont(regular, 14, 20),
+    ...StyleSheet.create({
+      headlineMedium: createFont(bold, 28, 38),
+      titleLarge: createFont(bold, 22, 30),
+      titleMedium: createFont(bold, 18, 25),
+      titleSmall: createFont(medium, 16, 22),
+      labelLarge: createFont(bold, 16, 22),
+      labelMedium: createFont(medium, 14, 20),
+      labelSmall: createFont(bold, 14, 20),
+      bodyLarge: createFont(regular, 16, 22),
+      bodyMedium: createFont(regular, 14, 20),
+    }),
   };
 }

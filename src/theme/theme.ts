@@ -76,6 +76,10 @@ export function createTheme(
   };
 }
 
+export function useAppTheme(): AppTheme {
+  return useTheme<AppTheme>();
+}
+
 export function usePalette(): Palette {
-  return useTheme<AppTheme>().colors;
+  return useAppTheme().colors;
 }

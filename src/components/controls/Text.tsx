@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
-import { usePalette } from '@/theme/theme';
+import { useAppTheme } from '@/theme/theme';
 
 type Variant =
   | 'headlineMedium'
@@ -30,26 +29,23 @@ export function Text({
   color = 'onSurface',
   isCentered,
   style,
-  children,
   ...props
 }: TextProps): ReactElement {
-  const palette = usePalette();
+  const { fonts, colors } = useAppTheme();
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        { color: palette[color], flexShrink: 1, maxWidth: '100%' },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles.text, fonts[variant], isCentered && styles.centered, { color: colors[color] }, style]}
       {...props}
-    >
-      {children}
-    </PaperText>
+    />
   );
 }
 
 export function Caption(props: TextProps): ReactElement {
   return <Text variant="bodyMedium" color="onSurfaceVariant" {...props} />;
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left', writingDirection: 'ltr' },
+  centered: { textAlign: 'center' },
+});

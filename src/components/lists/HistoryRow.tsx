@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
@@ -35,7 +35,7 @@ function describeEntry(entry: HistoryEntry, { t, formatter }: Localizer, style: 
 }
 
 /** An entry with a miss links to the reliability checks. */
-export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
+export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const { isStacked } = useLayout();
@@ -69,4 +69,4 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
       onPress={() => navigation.navigate('Reliability')}
     />
   );
-}
+});

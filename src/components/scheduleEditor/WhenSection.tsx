@@ -27,26 +27,37 @@ function describeEndTime(draft: Schedule, clock: Clock, { t, formatter }: Locali
   return t(count === 1 ? 'scheduleEditor.endsNextDay' : 'scheduleEditor.endsAt', { time });
 }
 
-export function WhenSection({
-  control,
-  getDraft,
-}: {
+interface WhenSectionProps {
   control: Control<Schedule>;
   getDraft(): Schedule;
-}): ReactElement {
+}
+
+function StartTimeField({ control, getDraft }: WhenSectionProps): ReactElement {
   const { clock } = useServices().device;
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const startTime = useField(control, 'startTime');
+  const periods = useWatch({ control, name: 'periods' });
+  return (
+    <DateTimeField
+      {...startTime}
+      mode="time"
+      label={localizer.t('scheduleEditor.startTime')}
+      detail={describeEndTime({ ...getDraft(), periods }, clock, localizer)}
+    />
+  );
+}
+
+export function WhenSection({ control, getDraft }: WhenSectionProps): ReactElement {
+  const { clock } = useServices().device;
+  const { t } = useLocalizer();
   const repeat = useField(control, 'repeat');
   const weekdays = useField(control, 'weekdays');
   const onceDate = useField(control, 'onceDate');
-  const startTime = useField(control, 'startTime');
-  const periods = useWatch({ control, name: 'periods' });
 
   const handleRepeatChange = (value: Schedule['repeat']): void => {
     if (value === 'once' && onceDate.value === null) {
       onceDate.onChange(
-        toLocalTime(getNextInstantOfTime(startTime.value, clock.getNow(), clock), clock).date,
+        toLocalTime(getNextInstantOfTime(getDraft().startTime, clock.getNow(), clock), clock).date,
       );
     }
     repeat.onChange(value);
@@ -69,12 +80,7 @@ export function WhenSection({
       ) : (
         <WeekdayField {...weekdays} />
       )}
-      <DateTimeField
-        {...startTime}
-        mode="time"
-        label={t('scheduleEditor.startTime')}
-        detail={describeEndTime({ ...getDraft(), periods }, clock, localizer)}
-      />
+      <StartTimeField control={control} getDraft={getDraft} />
     </FormSection>
   );
 }
