@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { App } from '@/App';
 import type { DateTimePickerProps } from '@/services/device';
 
-import { flushPromises } from './fakes/fakeClock';
+import type { FakeClock } from './fakes/fakeClock';
 import { launchApp, type LaunchOptions } from './launchApp';
 
 type Role = Parameters<typeof screen.getByRole>[0];
@@ -17,17 +17,20 @@ function FakeDateTimePicker({ title, onConfirm }: DateTimePickerProps) {
   return <TextInput aria-label={`${title} picker`} onChangeText={onConfirm} />;
 }
 
-/** Runs `action` and waits for the renders and promises that follow from it. */
+let renderedAppClock: FakeClock;
+
+/** Runs `action` and waits for the renders, promises and zero timeouts that follow from it. */
 export function applyChange(action: () => unknown) {
   return act(async () => {
     await action();
-    await flushPromises();
+    await renderedAppClock.advanceTime(0);
   });
 }
 
 /** Renders the real app, with only the device faked. */
 export async function renderApp(options?: LaunchOptions) {
   const app = await launchApp(options);
+  renderedAppClock = app.clock;
   const announcements: string[] = [];
   const focusedLabels: string[] = [];
   const onCommit = jest.fn();

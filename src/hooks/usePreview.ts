@@ -5,10 +5,10 @@ import { useAppContext } from '@/contexts/appContext';
 
 import { useLocalizer } from './useLocalizer';
 
-interface Preview {
+export interface Preview {
   playingId: string | null;
-  /** Starts `play`, or stops it if `id` is playing. `play` resolves to false if the sound is unplayable. */
-  togglePreview(id: string, play: () => Promise<boolean | void>): Promise<void>;
+  /** Sets `playingId` to `id` until `play` settles. `play` resolves to false if the sound is unplayable. */
+  startPreview(id: string, play: () => Promise<boolean | void>): Promise<void>;
 }
 
 /** Tracks the screen's preview, and stops it when the screen is left. */
@@ -18,11 +18,13 @@ export function usePreview(): Preview {
   const [playingId, setPlayingId] = useState<string | null>(null);
   useFocusEffect(useCallback(() => () => services.audio.stopPreview(), [services]));
 
-  const togglePreview: Preview['togglePreview'] = async (id, play) => {
-    if (playingId === id) return services.audio.stopPreview();
-    setPlayingId(id);
-    if ((await play()) === false) overlays.showMessage(t('errors.soundUnplayable'), 'warning');
-    setPlayingId((currentId) => (currentId === id ? null : currentId));
-  };
-  return { playingId, togglePreview };
+  const startPreview = useCallback<Preview['startPreview']>(
+    async (id, play) => {
+      setPlayingId(id);
+      if ((await play()) === false) overlays.showMessage(t('errors.soundUnplayable'), 'warning');
+      setPlayingId((currentId) => (currentId === id ? null : currentId));
+    },
+    [overlays, t],
+  );
+  return { playingId, startPreview };
 }

@@ -10,7 +10,7 @@ interface ScheduleActions {
   /** Refuses a new schedule at the limit before the user has typed anything. */
   openEditor(source: ScheduleSource): void;
   /** Asks first. */
-  deleteSchedule(schedule: Schedule, onDeleted?: () => void): void;
+  deleteSchedule(schedule: Schedule): void;
 }
 
 export function useScheduleActions(): ScheduleActions {
@@ -25,7 +25,7 @@ export function useScheduleActions(): ScheduleActions {
         if (source.type !== 'saved') services.schedules.assertBelowLimit();
         navigation.navigate('ScheduleEditor', { source });
       }),
-    deleteSchedule: ({ id, name }, onDeleted) =>
+    deleteSchedule: ({ id, name }) =>
       void runAction(async () => {
         const isConfirmed = await overlays.requestConfirmation({
           title: t('scheduleEditor.deleteTitle', { name }),
@@ -36,7 +36,6 @@ export function useScheduleActions(): ScheduleActions {
         if (!isConfirmed) return;
         await services.schedules.deleteSchedule(id);
         overlays.showMessage(t('status.deleted', { name }));
-        onDeleted?.();
       }),
   };
 }

@@ -22,7 +22,7 @@ const DESTINATIONS = [
 ] as const;
 
 interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
-  selectedName: string | undefined;
+  selectedName: string;
 }
 
 export const DrawerContent = memo(function DrawerContent({
@@ -74,6 +74,7 @@ export const DrawerContent = memo(function DrawerContent({
               label={t(labelKey)}
               accessibilityState={{ selected: isSelected }}
               tabIndex={isVisible ? 0 : -1}
+              opensScreen
               onPress={() => openDestination(name)}
               style={[styles.item, isSelected && { backgroundColor: palette.primaryContainer }]}
             >

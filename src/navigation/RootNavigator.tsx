@@ -21,7 +21,12 @@ import { SoundsScreen } from '@/screens/SoundsScreen';
 import { DRAWER_WIDTH, MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
 
 import { DrawerContent } from './DrawerContent';
-import type { DrawerParamList, StackParamList, StackScreenProps } from './routes';
+import {
+  type DrawerParamList,
+  getFocusedRouteName,
+  type StackParamList,
+  type StackScreenProps,
+} from './routes';
 import { ScheduleTabs } from './ScheduleTabs';
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
@@ -48,7 +53,7 @@ function MainDrawer({ navigation }: StackScreenProps<'Main'>): ReactElement {
     <Drawer.Navigator
       screenLayout={({ children }) => <DrawerScreenLayout>{children}</DrawerScreenLayout>}
       drawerContent={({ state, navigation: drawerNavigation }) => (
-        <DrawerContent selectedName={state.routes[state.index]?.name} navigation={drawerNavigation} />
+        <DrawerContent selectedName={getFocusedRouteName(state)} navigation={drawerNavigation} />
       )}
       screenOptions={{
         headerShown: false,

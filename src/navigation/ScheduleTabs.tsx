@@ -7,13 +7,15 @@ import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { HomeActions } from '@/components/home/HomeActions';
 import { LastAnnouncement } from '@/components/home/LastAnnouncement';
-import { Screen } from '@/components/layouts/Screen';
+import { AppBar } from '@/components/layouts/AppBar';
+import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { ManualScreen } from '@/screens/ManualScreen';
 import { PlannedScreen } from '@/screens/PlannedScreen';
 import { usePalette } from '@/theme/theme';
 
-import type { TabParamList } from './routes';
+import { getFocusedRouteName, type TabParamList } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -28,6 +30,9 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useLocalizer();
   const palette = usePalette();
+  const [selectedName, selectTab] = useOptimisticValue(getFocusedRouteName(state), (name) =>
+    navigation.navigate(name),
+  );
   return (
     <>
       <LastAnnouncement />
@@ -43,15 +48,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           },
         ]}
       >
-        {TABS.map(({ name, labelKey, icon }, index) => {
-          const isSelected = index === state.index;
+        {TABS.map(({ name, labelKey, icon }) => {
+          const isSelected = name === selectedName;
           return (
             <Touchable
               key={name}
               role={TAB_ROLE}
               label={t(labelKey)}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
               style={styles.tab}
             >
               <View
@@ -76,16 +81,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+/** It replaces the splash screen, so unlike a `Screen` it has its content in the first frame. */
 export function ScheduleTabs(): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Screen title={t('app.name')} leading="menu" actions={<HomeActions />}>
+    <View style={layoutStyles.fill}>
+      <AppBar title={t('app.name')} leading="menu" actions={<HomeActions />} />
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />
         ))}
       </Tabs.Navigator>
-    </Screen>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationState, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { TemplateId } from '@/i18n/templates';
@@ -51,3 +51,7 @@ export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScr
   StackParamList,
   Name
 >;
+
+export function getFocusedRouteName({ routes, index }: NavigationState): string {
+  return routes[index]?.name ?? '';
+}

@@ -2,17 +2,17 @@ import { type ReactElement, useEffect } from 'react';
 
 import { FormActions } from '@/components/forms/FormActions';
 import { useValidatedForm } from '@/components/forms/useValidatedForm';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { PeriodFields } from '@/components/periodEditor/PeriodFields';
 import { parsePeriod, toFormValues, toPeriod } from '@/components/periodEditor/periodForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { StackScreenProps } from '@/navigation/routes';
 
-export function PeriodEditorScreen({ route, navigation }: StackScreenProps<'PeriodEditor'>): ReactElement {
+function PeriodForm({ route, navigation }: StackScreenProps<'PeriodEditor'>): ReactElement {
   const { draft, recording } = route.params;
-  const { t } = useLocalizer();
-  const { form, createSubmitHandler } = useValidatedForm(toFormValues(draft.period), (values) =>
+  const { form, isSubmitting, createSubmitHandler } = useValidatedForm(toFormValues(draft.period), (values) =>
     parsePeriod(toPeriod(values, draft.period)),
   );
   const { setValue, formState } = form;
@@ -28,12 +28,18 @@ export function PeriodEditorScreen({ route, navigation }: StackScreenProps<'Peri
   });
 
   return (
-    <ScrollScreen
-      title={t('run.periodOf', { number: draft.periodIndex + 1, total: draft.periodCount })}
-      leading="back"
-      footer={<FormActions onSave={handleSave} />}
-    >
+    <ScrollContent footer={<FormActions isSaving={isSubmitting} onSave={handleSave} />}>
       <PeriodFields form={form} draft={draft} />
-    </ScrollScreen>
+    </ScrollContent>
+  );
+}
+
+export function PeriodEditorScreen(props: StackScreenProps<'PeriodEditor'>): ReactElement {
+  const { periodIndex, periodCount } = props.route.params.draft;
+  const { t } = useLocalizer();
+  return (
+    <Screen title={t('run.periodOf', { number: periodIndex + 1, total: periodCount })} leading="back">
+      <PeriodForm {...props} />
+    </Screen>
   );
 }

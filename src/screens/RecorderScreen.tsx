@@ -7,7 +7,8 @@ import { Button, RoundButton } from '@/components/controls/Button';
 import { FormActions } from '@/components/forms/FormActions';
 import { TextField } from '@/components/forms/TextField';
 import { EmptyState } from '@/components/layouts/EmptyState';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { RecordingMeter } from '@/components/sounds/RecordingMeter';
 import { useSoundNameForm } from '@/components/sounds/useSoundNameForm';
@@ -28,7 +29,7 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
   const runAction = useAction();
   const goBack = useGoBack();
   const guardDoubleTap = useDoubleTapGuard();
-  const { playingId, togglePreview } = usePreview();
+  const { playingId, startPreview } = usePreview();
   const session = useRecordingSession();
   const { status, startedAt, recording } = useStore(session.state);
   const isRecording = status === 'recording';
@@ -38,7 +39,7 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
     () => services.stores.sounds.getValue().filter(({ kind }) => kind === 'record').length,
   );
 
-  const { nameField, submitForm } = useSoundNameForm(
+  const { nameField, isSubmitting, submitForm } = useSoundNameForm(
     t('recorder.defaultName', { number: recordingCount + 1 }),
     async (name) => {
       const sound = await session.save(name);
@@ -55,50 +56,51 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
   const toggleRecording = (): void =>
     guardDoubleTap(() => runAction(() => (isRecording ? session.stop() : session.start())));
   const togglePlayback = (): void => {
-    if (recording) {
-      void togglePreview(recording.uri, () =>
-        services.audio.previewFile(recording.uri, recording.durationMs),
-      );
+    if (playingId) services.audio.stopPreview();
+    else if (recording) {
+      void startPreview(recording.uri, () => services.audio.previewFile(recording.uri, recording.durationMs));
     }
   };
 
   return (
-    <ScrollScreen title={t('recorder.title')} leading="back" footer={<FormActions onSave={submitForm} />}>
-      <TextField {...nameField} label={t('fields.name')} />
-      {status === 'failed' && <Banner message={t('errors.recordingFailed')} />}
-      {status === 'denied' ? (
-        <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
-          <Button
-            label={t('actions.openSettings')}
-            onPress={() => runAction(() => services.device.systemSettings.openPage('app'))}
-          />
-        </EmptyState>
-      ) : (
-        <>
-          <RecordingMeter startedAt={startedAt} recordedDurationMs={recording?.durationMs} />
-          <View style={layoutStyles.roundButtonRow}>
-            <RoundButton
-              icon="restore"
-              label={t('recorder.redo')}
-              disabled={!isRecorded}
-              onPress={toggleRecording}
+    <Screen title={t('recorder.title')} leading="back">
+      <ScrollContent footer={<FormActions isSaving={isSubmitting} onSave={submitForm} />}>
+        <TextField {...nameField} label={t('fields.name')} />
+        {status === 'failed' && <Banner message={t('errors.recordingFailed')} />}
+        {status === 'denied' ? (
+          <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
+            <Button
+              label={t('actions.openSettings')}
+              onPress={() => runAction(() => services.device.systemSettings.openPage('app'))}
             />
-            <RoundButton
-              isPrimary
-              icon={isRecording ? 'stop' : 'microphone'}
-              label={t(isRecording ? 'actions.stop' : 'sounds.record')}
-              disabled={isRecorded}
-              onPress={toggleRecording}
-            />
-            <RoundButton
-              icon={playingId ? 'stop' : 'play'}
-              label={t(playingId ? 'actions.stop' : 'actions.play')}
-              disabled={!recording || isRecording}
-              onPress={togglePlayback}
-            />
-          </View>
-        </>
-      )}
-    </ScrollScreen>
+          </EmptyState>
+        ) : (
+          <>
+            <RecordingMeter startedAt={startedAt} recordedDurationMs={recording?.durationMs} />
+            <View style={layoutStyles.roundButtonRow}>
+              <RoundButton
+                icon="restore"
+                label={t('recorder.redo')}
+                disabled={!isRecorded}
+                onPress={toggleRecording}
+              />
+              <RoundButton
+                isPrimary
+                icon={isRecording ? 'stop' : 'microphone'}
+                label={t(isRecording ? 'actions.stop' : 'sounds.record')}
+                disabled={isRecorded}
+                onPress={toggleRecording}
+              />
+              <RoundButton
+                icon={playingId ? 'stop' : 'play'}
+                label={t(playingId ? 'actions.stop' : 'actions.play')}
+                disabled={!recording || isRecording}
+                onPress={togglePlayback}
+              />
+            </View>
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
   );
 }

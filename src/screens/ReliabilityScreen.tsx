@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/Button';
 import { HeadlineCard } from '@/components/layouts/Card';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { RowGroup, rowStyles, TextRow } from '@/components/lists/ListRow';
 import { TimingTest } from '@/components/settings/TimingTest';
 import { useServices } from '@/contexts/appContext';
@@ -55,18 +56,20 @@ export function ReliabilityScreen(): ReactElement {
   useEffect(() => void reliability.refresh(), [reliability]);
 
   return (
-    <ScrollScreen title={t('reliability.title')} leading="back">
-      <HeadlineCard
-        headline={summary}
-        description={t(`reliability.backgroundModes.${device.capabilities.backgroundMode}`)}
-      />
-      <RowGroup>
-        {checks.map((check) => (
-          <CheckRow key={check.id} check={check} />
-        ))}
-      </RowGroup>
-      <TimingTest />
-    </ScrollScreen>
+    <Screen title={t('reliability.title')} leading="back">
+      <ScrollContent>
+        <HeadlineCard
+          headline={summary}
+          description={t(`reliability.backgroundModes.${device.capabilities.backgroundMode}`)}
+        />
+        <RowGroup>
+          {checks.map((check) => (
+            <CheckRow key={check.id} check={check} />
+          ))}
+        </RowGroup>
+        <TimingTest />
+      </ScrollContent>
+    </Screen>
   );
 }
 

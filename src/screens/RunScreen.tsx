@@ -7,7 +7,8 @@ import { Button } from '@/components/controls/Button';
 import { Caption } from '@/components/controls/Text';
 import { ClockAction } from '@/components/home/HomeActions';
 import { EmptyState } from '@/components/layouts/EmptyState';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { PeriodTimeline } from '@/components/run/PeriodTimeline';
 import { ProgressRing } from '@/components/run/ProgressRing';
 import { RunButtons } from '@/components/run/RunButtons';
@@ -30,27 +31,29 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
   const activeRun = useActiveRuns().find(({ schedule }) => schedule.id === scheduleId);
 
   return (
-    <ScrollScreen title={name ?? t('app.name')} leading="back" actions={<ClockAction />}>
-      {activeRun ? (
-        <>
-          <VoiceBanner />
-          <MuteBanner />
-          <ProgressRing {...activeRun} />
-          <PeriodTimeline periods={activeRun.schedule.periods} activeRun={activeRun} />
-          <View style={styles.captions}>
-            <Caption>{describePosition(activeRun, localizer, 'words')}</Caption>
-            <Caption>{describeEnd(activeRun, localizer)}</Caption>
-          </View>
-          {!isShort && <RunDetails {...activeRun} />}
-          <RunButtons {...activeRun} />
-          {isShort && <RunDetails {...activeRun} />}
-        </>
-      ) : (
-        <EmptyState icon="flag-checkered" title={t('run.endedTitle')} message={t('run.endedMessage')}>
-          <Button label={t('actions.close')} onPress={goBack} />
-        </EmptyState>
-      )}
-    </ScrollScreen>
+    <Screen title={name ?? t('app.name')} leading="back" actions={<ClockAction />}>
+      <ScrollContent>
+        {activeRun ? (
+          <>
+            <VoiceBanner />
+            <MuteBanner />
+            <ProgressRing {...activeRun} />
+            <PeriodTimeline periods={activeRun.schedule.periods} activeRun={activeRun} />
+            <View style={styles.captions}>
+              <Caption>{describePosition(activeRun, localizer, 'words')}</Caption>
+              <Caption>{describeEnd(activeRun, localizer)}</Caption>
+            </View>
+            {!isShort && <RunDetails {...activeRun} />}
+            <RunButtons {...activeRun} />
+            {isShort && <RunDetails {...activeRun} />}
+          </>
+        ) : (
+          <EmptyState icon="flag-checkered" title={t('run.endedTitle')} message={t('run.endedMessage')}>
+            <Button label={t('actions.close')} onPress={goBack} />
+          </EmptyState>
+        )}
+      </ScrollContent>
+    </Screen>
   );
 }
 

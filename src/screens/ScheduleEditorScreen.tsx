@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { FormActions } from '@/components/forms/FormActions';
 import { useValidatedForm } from '@/components/forms/useValidatedForm';
 import { AppBarAction } from '@/components/layouts/AppBar';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { ScheduleFields } from '@/components/scheduleEditor/ScheduleFields';
 import { createDraft, listOverlapWarnings, parseDraft } from '@/components/scheduleEditor/scheduleDraft';
 import { TemplateButton } from '@/components/scheduleEditor/TemplateButton';
@@ -11,24 +12,23 @@ import { useAppContext } from '@/contexts/appContext';
 import { useGoBack } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useSchedule } from '@/hooks/useSchedule';
 import { useScheduleActions } from '@/hooks/useScheduleActions';
 import type { Period } from '@/models/period';
 import { hasTimetableChanged, type Schedule } from '@/models/schedule';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackParamList, StackScreenProps } from '@/navigation/routes';
 
 function upsertPeriod(periods: Period[], edited: Period): Period[] {
   const index = periods.findIndex(({ id }) => id === edited.id);
   return index < 0 ? [...periods, edited] : periods.toSpliced(index, 1, edited);
 }
 
-export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor'>): ReactElement {
-  const { source, editedPeriod } = route.params;
+function ScheduleForm({ source, editedPeriod }: StackParamList['ScheduleEditor']): ReactElement {
   const { services, overlays } = useAppContext();
   const { t } = useLocalizer();
-  const { deleteSchedule } = useScheduleActions();
   const goBack = useGoBack();
   const [initialDraft] = useState(() => createDraft(source, services));
-  const { form, createSubmitHandler } = useValidatedForm(initialDraft, (draft) =>
+  const { form, isSubmitting, createSubmitHandler } = useValidatedForm(initialDraft, (draft) =>
     parseDraft(draft, initialDraft, services.device.clock),
   );
   const { getValues, setValue, formState } = form;
@@ -44,6 +44,11 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
     releaseGuard();
     goBack();
   };
+
+  const isDeleted = useSchedule(initialDraft.id) === undefined && source.type === 'saved';
+  useEffect(() => {
+    if (isDeleted) closeEditor();
+  });
   const confirmRestart = async (schedule: Schedule): Promise<boolean> => {
     const hasRun = services.stores.runs.getValue().runs.some((run) => run.scheduleId === schedule.id);
     if (schedule.kind === 'planned' || !hasRun || !hasTimetableChanged(initialDraft, schedule)) return true;
@@ -63,20 +68,7 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
   });
 
   return (
-    <ScrollScreen
-      title={t(source.type === 'saved' ? 'scheduleEditor.editTitle' : 'home.newSchedule')}
-      leading="back"
-      actions={
-        source.type === 'saved' && (
-          <AppBarAction
-            icon="trash-can-outline"
-            label={t('scheduleEditor.delete')}
-            onPress={() => deleteSchedule(initialDraft, closeEditor)}
-          />
-        )
-      }
-      footer={<FormActions onSave={handleSave} />}
-    >
+    <ScrollContent footer={<FormActions isSaving={isSubmitting} onSave={handleSave} />}>
       <ScheduleFields form={form} source={source} kind={initialDraft.kind} />
       {source.type === 'blank' && !formState.isDirty && (
         <TemplateButton
@@ -86,6 +78,37 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
           }
         />
       )}
-    </ScrollScreen>
+    </ScrollContent>
+  );
+}
+
+function DeleteAction({ scheduleId }: { scheduleId: string }): ReactElement | undefined {
+  const { t } = useLocalizer();
+  const { deleteSchedule } = useScheduleActions();
+  const schedule = useSchedule(scheduleId);
+  return (
+    schedule && (
+      <AppBarAction
+        icon="trash-can-outline"
+        label={t('scheduleEditor.delete')}
+        onPress={() => deleteSchedule(schedule)}
+      />
+    )
+  );
+}
+
+export function ScheduleEditorScreen({
+  route: { params },
+}: StackScreenProps<'ScheduleEditor'>): ReactElement {
+  const { source } = params;
+  const { t } = useLocalizer();
+  return (
+    <Screen
+      title={t(source.type === 'saved' ? 'scheduleEditor.editTitle' : 'home.newSchedule')}
+      leading="back"
+      actions={source.type === 'saved' && <DeleteAction scheduleId={source.scheduleId} />}
+    >
+      <ScheduleForm {...params} />
+    </Screen>
   );
 }

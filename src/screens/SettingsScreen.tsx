@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { StorageBanners } from '@/components/banners/StorageBanners';
 import { SectionHeading } from '@/components/layouts/Heading';
-import { ScrollScreen } from '@/components/layouts/Screen';
+import { Screen } from '@/components/layouts/Screen';
+import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { ListRow, RowGroup } from '@/components/lists/ListRow';
 import { BackupSettings } from '@/components/settings/BackupSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
@@ -28,15 +29,17 @@ function ReliabilityRow(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
   return (
-    <ScrollScreen title={t('navigation.settings')} leading="menu">
-      <StorageBanners />
-      <VoiceSettings />
-      <DisplaySettings />
-      <SectionHeading title={t('settings.reliabilitySection')} />
-      <RowGroup>
-        <ReliabilityRow />
-      </RowGroup>
-      <BackupSettings />
-    </ScrollScreen>
+    <Screen title={t('navigation.settings')} leading="menu">
+      <ScrollContent>
+        <StorageBanners />
+        <VoiceSettings />
+        <DisplaySettings />
+        <SectionHeading title={t('settings.reliabilitySection')} />
+        <RowGroup>
+          <ReliabilityRow />
+        </RowGroup>
+        <BackupSettings />
+      </ScrollContent>
+    </Screen>
   );
 }

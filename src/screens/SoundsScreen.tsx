@@ -28,7 +28,7 @@ const SECTIONS = [
 export function SoundsScreen(): ReactElement {
   const { services, overlays } = useAppContext();
   const { t } = useLocalizer();
-  const { playingId, togglePreview } = usePreview();
+  const { playingId, startPreview } = usePreview();
   const creation = useSoundCreation(undefined, ({ name }) =>
     overlays.showMessage(t('status.saved', { name })),
   );
@@ -69,7 +69,7 @@ export function SoundsScreen(): ReactElement {
               sound={sound}
               isPlaying={id === playingId}
               isMissing={missingIds.includes(id)}
-              onToggle={() => togglePreview(id, () => services.audio.previewSound(id))}
+              startPreview={startPreview}
             />
           </View>
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import type { ColorToken } from '@/theme/colors';
@@ -24,15 +24,26 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   mode?: ButtonMode;
   icon?: IconName;
   color?: ColorToken;
+  /** Shows a spinner while the button's action is pending. */
+  isBusy?: boolean;
 }
 
 /** Paper's Button is 40 dp high and truncates its label to one line. This one grows with its text. */
-export function Button({ text, mode = 'filled', icon, color, style, ...props }: ButtonProps): ReactElement {
+export function Button({
+  text,
+  mode = 'filled',
+  icon,
+  color,
+  isBusy,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
   const palette = usePalette();
   const { isStacked } = useLayout();
   const { content, fill } = MODE_COLORS[mode];
   return (
     <Touchable
+      aria-busy={isBusy}
       style={[
         styles.button,
         fill && { backgroundColor: palette[fill] },
@@ -41,6 +52,7 @@ export function Button({ text, mode = 'filled', icon, color, style, ...props }: 
       ]}
       {...props}
     >
+      {isBusy && <ActivityIndicator aria-hidden color={palette[color ?? content]} />}
       {icon && !isStacked && <Icon name={icon} size={22} color={palette[color ?? content]} />}
       <Text variant="labelLarge" color={color ?? content} isCentered>
         {text ?? props.label}
@@ -68,10 +80,15 @@ export function IconButton({
   const { content, fill } = MODE_COLORS[mode];
   return (
     <Touchable
-      style={[{ borderRadius: size / 2 }, fill && { backgroundColor: palette[fill] }, style]}
+      style={[
+        styles.iconButton,
+        { width: size, height: size },
+        fill && { backgroundColor: palette[fill] },
+        style,
+      ]}
       {...props}
     >
-      <IconCircle name={icon} size={size} color={iconColor ?? palette[fill ? content : 'onSurfaceVariant']} />
+      <Icon name={icon} size={size / 2} color={iconColor ?? palette[fill ? content : 'onSurfaceVariant']} />
     </Touchable>
   );
 }
@@ -82,7 +99,7 @@ export function RoundButton({
   text,
   isPrimary,
   ...props
-}: Omit<ButtonProps, 'mode' | 'color'> & { icon: IconName; isPrimary?: boolean }): ReactElement {
+}: Omit<ButtonProps, 'mode' | 'color' | 'isBusy'> & { icon: IconName; isPrimary?: boolean }): ReactElement {
   const palette = usePalette();
   return (
     <Touchable style={styles.roundButton} {...props}>
@@ -110,5 +127,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 24,
   },
+  iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
   roundButton: { alignItems: 'center', gap: 4, minWidth: 84, maxWidth: '100%', padding: 4, borderRadius: 16 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { usePalette } from '@/theme/theme';
 
 import { Touchable } from './Touchable';
@@ -36,19 +37,20 @@ export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
 interface SwitchProps {
   label: string;
   isOn: boolean;
-  onChange(isOn: boolean): void;
+  onChange(isOn: boolean): Promise<void> | void;
 }
 
 export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
+  const [isShownOn, changeState] = useOptimisticValue(isOn, onChange);
   return (
     <Touchable
       role="switch"
       label={label}
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
+      aria-checked={isShownOn}
+      onPress={() => changeState(!isShownOn)}
       style={styles.target}
     >
-      <SwitchTrack isOn={isOn} />
+      <SwitchTrack isOn={isShownOn} />
     </Touchable>
   );
 }

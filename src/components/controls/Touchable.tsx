@@ -4,12 +4,13 @@ import {
   type Role,
   type StyleProp,
   StyleSheet,
-  type View,
+  View,
   type ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAppContext } from '@/contexts/appContext';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { MIN_TARGET_SIZE } from '@/theme/theme';
 
 import type { IconName } from './Icon';
@@ -29,6 +30,8 @@ export interface TouchableProps extends AccessibilityProps {
   label: string;
   role?: Role;
   onPress(): void;
+  /** Highlights the control from its activation, by touch or otherwise, until the screen has rendered. */
+  opensScreen?: boolean;
   disabled?: boolean;
   tabIndex?: 0 | -1;
   commands?: Command[];
@@ -42,6 +45,7 @@ export function Touchable({
   label,
   role = 'button',
   onPress,
+  opensScreen,
   commands,
   viewRef,
   style,
@@ -51,6 +55,7 @@ export function Touchable({
   const { screenReader } = useAppContext();
   const ownRef = useRef<View>(null);
   const ref = viewRef ?? ownRef;
+  const [isOpening, setIsOpening] = useOptimisticValue(false, () => onPress());
 
   return (
     <TouchableRipple
@@ -67,12 +72,16 @@ export function Touchable({
       }
       onPress={() => {
         screenReader.recordPress(ref);
-        onPress();
+        if (opensScreen) setIsOpening(true);
+        else onPress();
       }}
       style={[styles.target, props.disabled && styles.disabled, style]}
       {...props}
     >
-      <>{children}</>
+      <>
+        {children}
+        {isOpening && <View testID="opening-highlight" style={[StyleSheet.absoluteFill, styles.highlight]} />}
+      </>
     </TouchableRipple>
   );
 }
@@ -80,4 +89,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   disabled: { opacity: 0.45 },
+  highlight: { backgroundColor: RIPPLE_COLOR },
 });

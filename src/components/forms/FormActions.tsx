@@ -10,7 +10,7 @@ import { Button } from '../controls/Button';
 import { layoutStyles } from '../layouts/layoutStyles';
 
 /** Cancel and Save, as the footer of an editor screen. */
-export function FormActions({ onSave }: { onSave(): void }): ReactElement {
+export function FormActions({ isSaving, onSave }: { isSaving: boolean; onSave(): void }): ReactElement {
   const { t } = useLocalizer();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -29,7 +29,7 @@ export function FormActions({ onSave }: { onSave(): void }): ReactElement {
       <View style={[layoutStyles.content, styles.buttons]}>
         <View style={layoutStyles.buttonRow}>
           <Button mode="outlined" label={t('actions.cancel')} onPress={goBack} style={styles.button} />
-          <Button label={t('actions.save')} onPress={onSave} style={styles.button} />
+          <Button label={t('actions.save')} isBusy={isSaving} onPress={onSave} style={styles.button} />
         </View>
       </View>
     </View>

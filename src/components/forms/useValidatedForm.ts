@@ -16,6 +16,7 @@ import { Keyboard } from 'react-native';
 import { useAppContext } from '@/contexts/appContext';
 import { useExclusiveAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { yieldToEventLoop } from '@/services/eventLoop';
 
 import type { FieldProps } from './fieldProps';
 
@@ -32,6 +33,7 @@ export type ParseResult<Output> =
 
 interface ValidatedForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values>;
+  isSubmitting: boolean;
   /** The handler calls `onSubmit`, or else moves to the first invalid field and announces its error. */
   createSubmitHandler(onSubmit: (output: Output) => unknown): () => void;
 }
@@ -41,9 +43,9 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   defaultValues: Values,
   parse: (values: Values) => ParseResult<Output>,
 ): ValidatedForm<Values, Output> {
-  const { screenReader } = useAppContext();
+  const { services, screenReader } = useAppContext();
   const { t } = useLocalizer();
-  const [runAction] = useExclusiveAction();
+  const [runAction, isSubmitting] = useExclusiveAction();
 
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
@@ -76,14 +78,16 @@ export function useValidatedForm<Values extends FieldValues, Output>(
     screenReader.announce(String(errors[fieldName]?.message));
   };
   const createSubmitHandler = (onSubmit: (output: Output) => unknown) => (): void =>
-    void runAction(() => {
+    void runAction(async () => {
       const result = parse(form.getValues());
       // `handleSubmit` renders every field, which only showing errors needs.
       if (!result.success) return form.handleSubmit(() => undefined, handleInvalid)();
       Keyboard.dismiss();
+      // The form shows `isSubmitting` before the work begins.
+      await yieldToEventLoop(services.device.clock);
       return onSubmit(result.data);
     });
-  return { form, createSubmitHandler };
+  return { form, isSubmitting, createSubmitHandler };
 }
 
 /** Connects one form value to a field component. */

@@ -52,6 +52,7 @@ export function CardSummary({
     <Touchable
       label={label}
       commands={commands}
+      opensScreen
       onPress={onPress}
       style={[styles.summary, hasNumeralColumn && cardStyles.row]}
     >
@@ -98,6 +99,7 @@ function TickingProgress({
   return (
     <Touchable
       label={joinDetails([localizer.t('card.openRun', { name }), label], 'words')}
+      opensScreen
       onPress={() => navigation.navigate('Run', { scheduleId })}
       style={styles.progress}
     >

@@ -62,6 +62,7 @@ function EmptyList({ kind }: { kind: ScheduleKind }): ReactElement {
         <Button
           icon="plus"
           label={t('home.createSchedule')}
+          opensScreen
           onPress={() => openEditor({ type: 'blank', kind })}
         />
       </EmptyState>
@@ -103,6 +104,7 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
           icon="plus"
           text={t('home.new')}
           label={t('home.newSchedule')}
+          opensScreen
           onPress={() => openEditor({ type: 'blank', kind })}
           style={[styles.newButton, { borderColor: palette.background }]}
         />

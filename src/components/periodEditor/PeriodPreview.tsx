@@ -21,7 +21,7 @@ export function PeriodPreview({ form, draft }: PeriodFormProps): ReactElement {
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
   const sounds = useSounds();
-  const { playingId, togglePreview } = usePreview();
+  const { playingId, startPreview } = usePreview();
   const typedPeriod = useWatch({
     control: form.control,
     compute: (values) => toPeriod(values, draft.period),
@@ -43,6 +43,11 @@ export function PeriodPreview({ form, draft }: PeriodFormProps): ReactElement {
     ({ id, durationMs }) => id === period.preSoundId && durationMs > preSoundLimitMs,
   );
 
+  const togglePlayback = (): void => {
+    if (playingId) audio.stopPreview();
+    else void startPreview(period.id, () => audio.previewPeriod(period, draft.scheduleName));
+  };
+
   return (
     <>
       {isPreSoundCut && (
@@ -58,7 +63,7 @@ export function PeriodPreview({ form, draft }: PeriodFormProps): ReactElement {
           icon={playingId ? 'stop' : 'play'}
           label={t(playingId ? 'actions.stop' : 'periodEditor.preview')}
           disabled={!text}
-          onPress={() => togglePreview(period.id, () => audio.previewPeriod(period, draft.scheduleName))}
+          onPress={togglePlayback}
         />
       </View>
     </>

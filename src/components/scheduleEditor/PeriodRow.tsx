@@ -84,6 +84,7 @@ export const PeriodRow = memo(function PeriodRow({
             'words',
           )}
           commands={commands}
+          opensScreen
           onPress={() => onEdit(period, index)}
           style={[rowStyles.row, rowStyles.text, styles.row]}
         >

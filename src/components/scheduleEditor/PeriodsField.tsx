@@ -84,6 +84,7 @@ export function PeriodsField({ form: { control, getValues }, source }: PeriodsFi
         icon="plus"
         label={t('scheduleEditor.addPeriod')}
         disabled={isFull}
+        opensScreen
         onPress={() => editPeriod(createDefaultPeriod(services.device.createId()), periods.length)}
       />
       {isFull && <Caption isCentered>{t('validation.tooManyPeriods')}</Caption>}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppContext } from '@/contexts/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import type { Preview } from '@/hooks/usePreview';
 import type { ListedSound } from '@/hooks/useSounds';
 import { formatStopwatch, joinDetails } from '@/i18n/formatter';
 import { SECOND_MS } from '@/scheduling/localTime';
@@ -93,14 +94,18 @@ function SoundMenu({ sound, scheduleNames }: { sound: ListedSound; scheduleNames
   );
 }
 
-interface SoundCardProps {
+interface SoundCardProps extends Pick<Preview, 'startPreview'> {
   sound: ListedSound;
   isPlaying: boolean;
   isMissing: boolean;
-  onToggle(): void;
 }
 
-export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardProps): ReactElement {
+export const SoundCard = memo(function SoundCard({
+  sound,
+  isPlaying,
+  isMissing,
+  startPreview,
+}: SoundCardProps): ReactElement {
   const { services } = useAppContext();
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
@@ -113,6 +118,11 @@ export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardPr
   const durationSec = Math.max(Math.round(sound.durationMs / SECOND_MS), 1);
   const states = [isMissing && t('sounds.missing'), isPlaying && t('sounds.playing')];
   const { name } = sound;
+
+  const togglePlayback = (): void => {
+    if (isPlaying) services.audio.stopPreview();
+    else void startPreview(sound.id, () => services.audio.previewSound(sound.id));
+  };
 
   return (
     <Card isActive={isPlaying} style={[rowStyles.rowWithButton, styles.card]}>
@@ -127,7 +137,7 @@ export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardPr
           mode={isPlaying ? 'filled' : 'tonal'}
           icon={isPlaying ? 'stop' : 'play'}
           label={t(isPlaying ? 'sounds.stop' : 'sounds.play', { name })}
-          onPress={onToggle}
+          onPress={togglePlayback}
         />
       )}
       <TextRow
@@ -140,7 +150,7 @@ export function SoundCard({ sound, isPlaying, isMissing, onToggle }: SoundCardPr
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { minHeight: 72, paddingLeft: 12 },

@@ -10,12 +10,13 @@ const formSchema = z.object({ name: nameSchema });
 export function useSoundNameForm(
   initialName: string,
   onSubmit: (name: string) => Promise<void>,
-): { nameField: FieldProps<string>; submitForm(): void } {
-  const { form, createSubmitHandler } = useValidatedForm({ name: initialName }, (values) =>
+): { nameField: FieldProps<string>; isSubmitting: boolean; submitForm(): void } {
+  const { form, isSubmitting, createSubmitHandler } = useValidatedForm({ name: initialName }, (values) =>
     formSchema.safeParse(values),
   );
   return {
     nameField: useField(form.control, 'name'),
+    isSubmitting,
     submitForm: createSubmitHandler(({ name }) => onSubmit(name)),
   };
 }

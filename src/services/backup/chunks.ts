@@ -1,7 +1,7 @@
 import { buf as calculateSignedCrc32 } from 'crc-32';
 
 import type { ByteReader, ByteWriter, Clock, FileStore } from '../device';
-import { yieldToEventLoop } from '../sounds/fileOperations';
+import { yieldToEventLoop } from '../eventLoop';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -44,7 +44,7 @@ export async function writeFile(
   }
 }
 
-/** Yields to the event loop once per `CHUNK_BYTES` processed, so that announcements stay on time. */
+/** Yields once per `CHUNK_BYTES`. Most file operations are synchronous, and would otherwise delay announcements. */
 export class YieldBudget {
   private spentBytes = 0;
 

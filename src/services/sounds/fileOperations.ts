@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '@/models/limits';
 
-import type { Clock, FileStore } from '../device';
+import type { FileStore } from '../device';
 import { LocalizedError } from '../localizedError';
 
 /** A write that fails with less free space than this is attributed to a full disk. */
@@ -31,9 +31,4 @@ export async function localizeFileErrors<Result>(
 /** Never rejects: a file that remains is removed by the next launch's cleanup, or with the cache. */
 export async function discardFile(files: FileStore, uri: string): Promise<void> {
   await files.deleteFile(uri).catch(() => undefined);
-}
-
-/** Lets due timers run. Awaiting a file operation does not, because most are synchronous on a phone. */
-export function yieldToEventLoop(clock: Clock): Promise<void> {
-  return new Promise((resolve) => clock.startTimeout(resolve, 0));
 }

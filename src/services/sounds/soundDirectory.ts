@@ -1,9 +1,10 @@
 import { type Sound, SOUND_DIRECTORY } from '@/models/sound';
 
 import type { DeviceServices } from '../device';
+import { yieldToEventLoop } from '../eventLoop';
 import { Mutex } from '../mutex';
 import type { Stores } from '../storage/stores';
-import { discardFile, yieldToEventLoop } from './fileOperations';
+import { discardFile } from './fileOperations';
 
 /**
  * The sound files. A file is written before its record and deleted after it, so an interruption can

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { buildEveningSchedule } from '@test/builders';
+import { getControl, pressButtons, pressControl, renderApp, selectOption } from '@test/renderApp';
+
+const WRITE_DURATION_MS = 1000;
+
+async function renderWithSlowStorage() {
+  const app = await renderApp({ schedules: [buildEveningSchedule()] });
+  app.device.storage.writeDurationMs = WRITE_DURATION_MS;
+  return app;
+}
+
+describe('while a write is pending', () => {
+  it('the switch of a card shows its new state', async () => {
+    await renderWithSlowStorage();
+
+    await pressControl('Evening', 'switch');
+
+    expect(getControl('Evening', 'switch')).not.toBeChecked();
+  });
+
+  it('a second tap on the switch undoes the first', async () => {
+    const { services, advanceTime } = await renderWithSlowStorage();
+    await pressControl('Evening', 'switch');
+
+    await pressControl('Evening', 'switch');
+    await advanceTime(3 * WRITE_DURATION_MS);
+
+    expect(services.stores.schedules.getValue()).toMatchObject([{ active: true }]);
+  });
+
+  it('a setting shows the selected option', async () => {
+    await renderWithSlowStorage();
+    await pressControl('Settings');
+
+    await selectOption('App language', 'Deutsch');
+
+    expect(getControl('App language, Deutsch')).toBeVisible();
+  });
+
+  it('each tap on a stepper counts', async () => {
+    const { services, advanceTime } = await renderWithSlowStorage();
+
+    await pressButtons('Settings', 'Increase: Speech rate', 'Increase: Speech rate');
+    await advanceTime(3 * WRITE_DURATION_MS);
+
+    expect(services.stores.settings.getValue().rate).toBe(1.2);
+  });
+
+  it('Save is busy', async () => {
+    await renderWithSlowStorage();
+
+    await pressButtons('Evening', 'Save');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+  });
+});
+
+it('reverts the switch of a card when the write fails', async () => {
+  const { device } = await renderApp({ schedules: [buildEveningSchedule()] });
+  device.storage.isWriteFailing = true;
+
+  await pressControl('Evening', 'switch');
+
+  expect(getControl('Evening', 'switch')).toBeChecked();
+});
