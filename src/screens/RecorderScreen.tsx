@@ -12,8 +12,8 @@ import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { RecordingMeter } from '@/components/sounds/RecordingMeter';
 import { useSoundNameForm } from '@/components/sounds/useSoundNameForm';
-import { useAppContext } from '@/contexts/appContext';
-import { useAction } from '@/hooks/useAction';
+import { useAppContext, useServices } from '@/contexts/appContext';
+import { useAction, useExclusiveAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
@@ -21,6 +21,20 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { usePreview } from '@/hooks/usePreview';
 import { useRecordingSession } from '@/hooks/useRecordingSession';
 import type { StackScreenProps } from '@/navigation/routes';
+
+function MicrophoneDenial(): ReactElement {
+  const { systemSettings } = useServices().device;
+  const { t } = useLocalizer();
+  const [runAction] = useExclusiveAction();
+  return (
+    <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
+      <Button
+        label={t('actions.openSettings')}
+        onPress={() => runAction(() => systemSettings.openPage('app'))}
+      />
+    </EmptyState>
+  );
+}
 
 export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder'>): ReactElement {
   const { target } = route.params;
@@ -68,12 +82,7 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
         <TextField {...nameField} label={t('fields.name')} />
         {status === 'failed' && <Banner message={t('errors.recordingFailed')} />}
         {status === 'denied' ? (
-          <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
-            <Button
-              label={t('actions.openSettings')}
-              onPress={() => runAction(() => services.device.systemSettings.openPage('app'))}
-            />
-          </EmptyState>
+          <MicrophoneDenial />
         ) : (
           <>
             <RecordingMeter startedAt={startedAt} recordedDurationMs={recording?.durationMs} />

@@ -225,3 +225,22 @@ it('starts one timer when the picker of "Until a time" is confirmed twice', asyn
 
   expect(services.stores.runs.getValue().runs).toHaveLength(1);
 });
+
+it('opens the system settings once from the Recorder', async () => {
+  const { device } = await renderApp({ prepareDevice: ({ recorder }) => (recorder.isPermitted = false) });
+  await pressButtons('Open menu', 'Recordings and sounds', 'Record', 'Record');
+
+  await pressControlTwice('Open settings');
+
+  expect(device.systemSettings.openedPages).toEqual(['app']);
+});
+
+it('opens the system settings once from the auto-start hint', async () => {
+  const { device } = await renderApp({ schedules: [buildEveningSchedule()] });
+  device.clock.bootCount = 2;
+  await applyChange(() => device.lifecycle.setForeground(true));
+
+  await pressControlTwice('Open settings');
+
+  expect(device.systemSettings.openedPages).toEqual(['app']);
+});

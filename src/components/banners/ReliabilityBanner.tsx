@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/appContext';
-import { useAction } from '@/hooks/useAction';
+import { useExclusiveAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useReliabilityReport, useResolveCheck } from '@/hooks/useReliability';
@@ -14,7 +14,7 @@ export function ReliabilityBanner(): ReactElement | null {
   const { stores, reliability, device } = useServices();
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
-  const runAction = useAction();
+  const [runAction] = useExclusiveAction();
   const resolveCheck = useResolveCheck();
   const [problem] = useReliabilityReport().problems;
   const { notificationPermission, bootCount } = useStore(reliability.state);
