@@ -5,7 +5,6 @@ import type { ByteReader } from '../device';
 import { LocalizedError } from '../localizedError';
 import { Mutex } from '../mutex';
 import { discardFile, localizeFileErrors } from '../sounds/fileOperations';
-import { SingleFlight } from '../sounds/singleFlight';
 import type { BackupDependencies } from './backupDependencies';
 import { readBackup, type ValidatedBackup } from './readBackup';
 import { selectNewSchedules, selectNewSounds } from './restorePlan';
@@ -40,48 +39,42 @@ export interface OpenedBackup {
 
 /** Export and restore. A refusal or a failure is a `LocalizedError`. */
 export class BackupService {
-  private readonly pendingExport = new SingleFlight<ExportResult>();
-  private readonly pendingOpen = new SingleFlight<OpenedBackup | null>();
   private latestExportName: string | null = null;
 
   constructor(private readonly dependencies: BackupDependencies) {}
 
   /** Writes a backup and opens the share sheet. */
-  exportBackup(): Promise<ExportResult> {
+  async exportBackup(): Promise<ExportResult> {
     const { device, soundDirectory } = this.dependencies;
     const { files, fileDialogs, clock } = device;
-    return this.pendingExport.runTask(async () => {
-      this.assertFullyRead();
-      this.latestExportName = `Hourcall-backup-${toLocalTime(clock.getNow(), clock).date}.zip`;
-      const uri = this.getExportUri(this.latestExportName);
-      try {
-        return await localizeFileErrors(files, async () => {
-          await this.deleteOldExports();
-          const result = await soundDirectory.mutex.runExclusive(() => this.writeExport(uri));
-          await fileDialogs.shareFile(uri, 'application/zip');
-          return result;
-        });
-      } catch (error) {
-        await discardFile(files, uri);
-        throw error;
-      }
-    });
+    this.assertFullyRead();
+    this.latestExportName = `Hourcall-backup-${toLocalTime(clock.getNow(), clock).date}.zip`;
+    const uri = this.getExportUri(this.latestExportName);
+    try {
+      return await localizeFileErrors(files, async () => {
+        await this.deleteOldExports();
+        const result = await soundDirectory.mutex.runExclusive(() => this.writeExport(uri));
+        await fileDialogs.shareFile(uri, 'application/zip');
+        return result;
+      });
+    } catch (error) {
+      await discardFile(files, uri);
+      throw error;
+    }
   }
 
   /** Opens the file picker and validates the picked backup. Resolves to null on cancel. Changes nothing. */
-  openBackup(): Promise<OpenedBackup | null> {
+  async openBackup(): Promise<OpenedBackup | null> {
     const { files, fileDialogs } = this.dependencies.device;
-    return this.pendingOpen.runTask(async () => {
-      this.assertFullyRead();
-      const pickedFile = await localizeFileErrors(files, () => fileDialogs.pickFile('backup'));
-      if (!pickedFile) return null;
-      try {
-        return await localizeFileErrors(files, () => this.openArchive(pickedFile.uri));
-      } catch (error) {
-        await discardFile(files, pickedFile.uri);
-        throw error;
-      }
-    });
+    this.assertFullyRead();
+    const pickedFile = await localizeFileErrors(files, () => fileDialogs.pickFile('backup'));
+    if (!pickedFile) return null;
+    try {
+      return await localizeFileErrors(files, () => this.openArchive(pickedFile.uri));
+    } catch (error) {
+      await discardFile(files, pickedFile.uri);
+      throw error;
+    }
   }
 
   /** Keeps the latest export of this process, which the receiving app can still be reading. */

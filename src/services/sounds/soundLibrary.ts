@@ -8,7 +8,6 @@ import { LocalizedError } from '../localizedError';
 import type { Stores } from '../storage/stores';
 import { assertFreeBytes, discardFile, localizeFileErrors } from './fileOperations';
 import { RecordingSession } from './recordingSession';
-import { SingleFlight } from './singleFlight';
 import type { SoundDirectory } from './soundDirectory';
 import { deriveSoundName, resolveExtension } from './soundFileType';
 import { assertLibraryLimits, assertSoundCount } from './soundLimits';
@@ -38,8 +37,6 @@ function parseName(text: string): string {
 
 /** The user's recordings and imported sounds. A refusal or a failure is a `LocalizedError`, and changes nothing. */
 export class SoundLibrary {
-  private readonly pendingImport = new SingleFlight<Sound | null>();
-
   constructor(private readonly dependencies: SoundLibraryDependencies) {}
 
   /** Throws if no further sound can be added. */
@@ -48,18 +45,16 @@ export class SoundLibrary {
   }
 
   /** Opens the file picker and copies the picked file into the library. Resolves to null on cancel. */
-  importSound(): Promise<Sound | null> {
+  async importSound(): Promise<Sound | null> {
     const { files, fileDialogs } = this.dependencies.device;
-    return this.pendingImport.runTask(async () => {
-      this.assertBelowLimit();
-      const pickedFile = await localizeFileErrors(files, () => fileDialogs.pickFile('sound'));
-      if (!pickedFile) return null;
-      try {
-        return await this.addSound(await localizeFileErrors(files, () => this.inspectFile(pickedFile)));
-      } finally {
-        await discardFile(files, pickedFile.uri);
-      }
-    });
+    this.assertBelowLimit();
+    const pickedFile = await localizeFileErrors(files, () => fileDialogs.pickFile('sound'));
+    if (!pickedFile) return null;
+    try {
+      return await this.addSound(await localizeFileErrors(files, () => this.inspectFile(pickedFile)));
+    } finally {
+      await discardFile(files, pickedFile.uri);
+    }
   }
 
   createRecordingSession(): RecordingSession {
