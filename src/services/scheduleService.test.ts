@@ -150,7 +150,7 @@ it('refuses to activate a once-only schedule whose span has ended', async () => 
   const schedule = buildEveningSchedule({ repeat: 'once', onceDate: '2027-01-10', active: false });
   const { services } = await launchApp({ schedules: [schedule] });
 
-  await expect(services.schedules.setActive(schedule.id, true)).rejects.toThrow('errors.onceDatePassed');
+  await expect(services.schedules.setActive(schedule.id, true)).rejects.toThrow('validation.onceDatePassed');
 });
 
 describe('deleting', () => {

@@ -112,7 +112,7 @@ export class ScheduleService {
       const schedule = getSchedule(this.stores.schedules.findSchedule(scheduleId), now);
       if (!schedule) return [];
       if (schedule.active && hasExpired(schedule, now, this.device.clock)) {
-        throw new LocalizedError('errors.onceDatePassed');
+        throw new LocalizedError('validation.onceDatePassed');
       }
       return [{ ...schedule, updatedAt: now }];
     });
