@@ -10,6 +10,7 @@ it.each([
   [americanEnglish.formatTime(13, 5, false), 'It is 1 oh 5 PM'],
   [americanEnglish.formatTime(0, 0, true), 'It is midnight'],
   [americanEnglish.formatTime(0, 5, true), 'It is 0 oh 5'],
+  [americanEnglish.formatTime(9, 0, true), 'It is oh 9 hundred'],
   [americanEnglish.formatTime(13, 0, true), 'It is 13 hundred'],
   [americanEnglish.formatTime(20, 1, true), 'It is 20 oh 1'],
   [americanEnglish.formatTime(21, 21, true), 'It is 21 21'],

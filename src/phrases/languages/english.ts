@@ -33,7 +33,9 @@ function formatDigitalTime(hour: number, minute: number): string {
 
 function formatAmericanTime(hour: number, minute: number, hour24: boolean): string {
   if (hour === 0 && minute === 0) return 'It is midnight';
-  if (hour24) return minute === 0 ? `It is ${hour} hundred` : formatDigitalTime(hour, minute);
+  // Without "oh", 1:00 is heard as the number 100.
+  if (hour24 && minute === 0) return `It is ${hour < 10 ? `oh ${hour}` : hour} hundred`;
+  if (hour24) return formatDigitalTime(hour, minute);
   if (hour === 12 && minute === 0) return 'It is noon';
   return `${formatDigitalTime(convertTo12Hour(hour), minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 }

@@ -160,7 +160,7 @@ it('keeps a daily 24-hour schedule speaking every hour after a 23-hour day', asy
   expect(listTimedSpeech(device)).toEqual([
     '23:00:00 It is 23 hundred',
     '00:00:00 It is midnight',
-    '01:00:00 It is 1 hundred',
-    '02:00:00 It is 2 hundred',
+    '01:00:00 It is oh 1 hundred',
+    '02:00:00 It is oh 2 hundred',
   ]);
 });
