@@ -16,6 +16,7 @@ it.each([
   [japanese.formatFinished('Tea'), 'Tea、終了しました'],
   [japanese.formatCount(2), '2'],
   [japanese.formatTimerName(2), 'タイマー2'],
+  [japanese.joinParts(['タイマー2', '3分経過しました']), 'タイマー2。3分経過しました'],
   [japanese.joinParts(['Pasta', '', 'Work']), 'Pasta、Work'],
   [japanese.paused, '一時停止中'],
   [japanese.noRuns, '実行中のスケジュールはありません'],

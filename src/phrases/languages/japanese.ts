@@ -15,6 +15,12 @@ function formatClockTime(hour: number, minute: number): string {
   return minute === 0 ? `${hour}時です` : `${hour}時${minute}分です`;
 }
 
+/** A comma between digits would be read as a range: "2、3分" is "two or three minutes". */
+function appendPart(text: string, part: string): string {
+  const isBetweenDigits = /[\d０-９]$/.test(text) && /^[\d０-９]/.test(part);
+  return joinNonEmpty([text, part], isBetweenDigits ? '。' : '、');
+}
+
 export const japanese: PhraseBook = {
   formatTime(hour, minute, hour24) {
     if (hour24) return formatClockTime(hour, minute);
@@ -29,7 +35,7 @@ export const japanese: PhraseBook = {
   formatRound: (roundNumber, roundCount) => `全${roundCount}ラウンドの第${roundNumber}ラウンド`,
   formatCount: String,
   formatTimerName: (timerNumber) => `タイマー${timerNumber}`,
-  joinParts: (parts) => joinNonEmpty(parts, '、'),
+  joinParts: (parts) => parts.reduce(appendPart, ''),
   paused: '一時停止中',
   noRuns: '実行中のスケジュールはありません',
   voiceSample: 'この声でお知らせします。',
