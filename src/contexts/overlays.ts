@@ -19,6 +19,8 @@ interface SnackbarMessage {
 
 interface OverlayState {
   message: SnackbarMessage | null;
+  /** The height at the bottom edge that the snackbar must not cover. */
+  snackbarOffset: number;
   confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
   /** The open modal layers, the topmost last. */
   modalIds: string[];
@@ -26,7 +28,12 @@ interface OverlayState {
 
 /** What is shown above the screens: the one snackbar, the confirmation dialog and other modal layers. */
 export class Overlays {
-  readonly state = createStore<OverlayState>(() => ({ message: null, confirmation: null, modalIds: [] }));
+  readonly state = createStore<OverlayState>(() => ({
+    message: null,
+    snackbarOffset: 0,
+    confirmation: null,
+    modalIds: [],
+  }));
 
   constructor(private readonly screenReader: ScreenReader) {}
 
@@ -37,6 +44,10 @@ export class Overlays {
 
   hideMessage(): void {
     this.state.setState({ message: null });
+  }
+
+  setSnackbarOffset(snackbarOffset: number): void {
+    this.state.setState({ snackbarOffset });
   }
 
   requestConfirmation(confirmation: Confirmation): Promise<boolean> {

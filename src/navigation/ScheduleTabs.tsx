@@ -7,8 +7,10 @@ import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { HomeActions } from '@/components/home/HomeActions';
 import { LastAnnouncement } from '@/components/home/LastAnnouncement';
+import { NEW_BUTTON_CLEARANCE } from '@/components/home/ScheduleList';
 import { AppBar } from '@/components/layouts/AppBar';
 import { layoutStyles } from '@/components/layouts/layoutStyles';
+import { SnackbarAnchor } from '@/components/layouts/SnackbarAnchor';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { ManualScreen } from '@/screens/ManualScreen';
@@ -34,7 +36,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
     navigation.navigate(name),
   );
   return (
-    <>
+    <SnackbarAnchor clearance={NEW_BUTTON_CLEARANCE}>
       <LastAnnouncement />
       <View
         role="tablist"
@@ -77,7 +79,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           );
         })}
       </View>
-    </>
+    </SnackbarAnchor>
   );
 }
 

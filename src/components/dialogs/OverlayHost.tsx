@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAppContext } from '@/contexts/appContext';
@@ -16,6 +17,8 @@ export function OverlayHost(): ReactElement {
   const { overlays } = useAppContext();
   const confirmation = useStore(overlays.state, (state) => state.confirmation);
   const message = useStore(overlays.state, (state) => state.message);
+  const snackbarOffset = useStore(overlays.state, (state) => state.snackbarOffset);
+  const insets = useSafeAreaInsets();
 
   return (
     <>
@@ -42,6 +45,7 @@ export function OverlayHost(): ReactElement {
               accessibilityLiveRegion="none"
               duration={MESSAGE_DURATIONS_MS[message.severity]}
               onDismiss={() => overlays.hideMessage()}
+              wrapperStyle={{ paddingBottom: Math.max(snackbarOffset, insets.bottom) }}
               style={styles.snackbar}
             >
               {message.text}
@@ -54,13 +58,11 @@ export function OverlayHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The margin clears the tab bar and the New button.
   snackbarLayer: {
     flex: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    marginBottom: 148,
     pointerEvents: 'none',
   },
   snackbar: { marginHorizontal: 16, borderRadius: 12 },

@@ -8,6 +8,7 @@ import { usePalette } from '@/theme/theme';
 
 import { Button } from '../controls/Button';
 import { layoutStyles } from '../layouts/layoutStyles';
+import { SnackbarAnchor } from '../layouts/SnackbarAnchor';
 
 /** Cancel and Save, as the footer of an editor screen. */
 export function FormActions({ isSaving, onSave }: { isSaving: boolean; onSave(): void }): ReactElement {
@@ -16,7 +17,7 @@ export function FormActions({ isSaving, onSave }: { isSaving: boolean; onSave():
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
-    <View
+    <SnackbarAnchor
       style={[
         styles.footer,
         {
@@ -32,7 +33,7 @@ export function FormActions({ isSaving, onSave }: { isSaving: boolean; onSave():
           <Button label={t('actions.save')} isBusy={isSaving} onPress={onSave} style={styles.button} />
         </View>
       </View>
-    </View>
+    </SnackbarAnchor>
   );
 }
 

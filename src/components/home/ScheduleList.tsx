@@ -21,8 +21,9 @@ import { VirtualList } from '../lists/VirtualList';
 import { ManualCard } from './ManualCard';
 import { PlannedCard } from './PlannedCard';
 
-/** Lets the last card scroll clear of the New button. */
-const BOTTOM_PADDING = 88;
+const NEW_BUTTON_HEIGHT = 56;
+/** The height that the New button occupies at the bottom of the list. */
+export const NEW_BUTTON_CLEARANCE = NEW_BUTTON_HEIGHT + GUTTER;
 
 const ScheduleCard = memo(function ScheduleCard({ scheduleId }: { scheduleId: string }) {
   const schedule = useSchedule(scheduleId);
@@ -97,7 +98,7 @@ export function ScheduleList({ kind, header }: { kind: ScheduleKind; header: Rea
         renderItem={renderCard}
         header={header}
         footer={isEmpty && <EmptyList kind={kind} />}
-        bottomPadding={isEmpty ? GUTTER : BOTTOM_PADDING}
+        bottomPadding={isEmpty ? GUTTER : NEW_BUTTON_CLEARANCE + GUTTER}
       />
       {!isEmpty && (
         <Button
@@ -119,7 +120,7 @@ const styles = StyleSheet.create({
     right: GUTTER,
     bottom: GUTTER,
 
-    minHeight: 56,
+    minHeight: NEW_BUTTON_HEIGHT,
     paddingHorizontal: 20,
     // The border separates it from the summary card, which has the same color.
     borderWidth: 1,
