@@ -20,7 +20,7 @@ export function createTextSchema(maxLength: number, messageKey: string): z.ZodMi
   );
 }
 
-/** Returns a schema for integers. It has one check instead of three, because a launch validates thousands. */
+/** Returns a schema for the integers from `minimum` to `maximum`, with one message for every violation. */
 export function createRangeSchema(
   minimum: number,
   maximum: number,
