@@ -39,12 +39,6 @@ export interface RunAdvance {
   missedAlarmEvent?: RunEvent;
 }
 
-interface DueEvents {
-  events: RunEvent[];
-  missedCount: number;
-  missedAlarmEvent?: RunEvent;
-}
-
 export function isAlarmEvent({ type, span }: RunEvent): boolean {
   return type === 'finish' && span.period.finishEvent === 'alarm';
 }
@@ -83,36 +77,40 @@ function hasClosingAnnouncement(
   );
 }
 
-function getEventsOfEndedPeriod(run: Run, schedule: Schedule, span: PeriodSpan, now: number): DueEvents {
-  const missedCount = countAnnouncements(span, span.endAt) - countAnnouncements(span, run.nextAnnounceAt - 1);
+function collectEndedPeriod(advance: RunAdvance, schedule: Schedule, span: PeriodSpan, now: number): void {
+  const { run, events } = advance;
+  run.missedCount += countAnnouncements(span, span.endAt) - countAnnouncements(span, run.nextAnnounceAt - 1);
   const hasFinishEvent = span.period.finishEvent !== 'none';
-  if (!hasFinishEvent && !hasClosingAnnouncement(run, schedule, span)) return { events: [], missedCount };
+  if (!hasFinishEvent && !hasClosingAnnouncement(run, schedule, span)) return;
+
   const event = createEvent(hasFinishEvent ? 'finish' : 'announcement', span.endAt, run, schedule, span);
-  if (now - span.endAt <= MAX_FINISH_DELAY_MS) return { events: [event], missedCount };
-  return {
-    events: [],
-    missedCount: missedCount + 1,
-    missedAlarmEvent: isAlarmEvent(event) ? event : undefined,
-  };
+  if (now - span.endAt <= MAX_FINISH_DELAY_MS) {
+    events.push(event);
+  } else {
+    run.missedCount += 1;
+    if (isAlarmEvent(event)) advance.missedAlarmEvent = event;
+  }
 }
 
-/** Only the latest due announcement and final count are returned, so a delay never builds a backlog. */
-function getEventsOfCurrentPeriod(run: Run, schedule: Schedule, span: PeriodSpan, now: number): DueEvents {
-  const events: RunEvent[] = [];
+/** Only the latest due announcement and final count are collected, so a delay never builds a backlog. */
+function collectCurrentPeriod(
+  { run, events }: RunAdvance,
+  schedule: Schedule,
+  span: PeriodSpan,
+  now: number,
+): void {
   const dueCount = countAnnouncements(span, now);
   const unhandledCount = dueCount - countAnnouncements(span, run.nextAnnounceAt - 1);
   const latestDueAt = getAnnouncementAt(span, dueCount - 1);
   const isFixedContent = span.period.mode === 'message' || span.period.mode === 'record';
-  if (unhandledCount > 0 && (!isFixedContent || now - latestDueAt <= MAX_MESSAGE_DELAY_MS)) {
-    events.push(createEvent('announcement', latestDueAt, run, schedule, span));
-  }
-  const missedCount = unhandledCount - events.length;
+  const isAnnounced = unhandledCount > 0 && (!isFixedContent || now - latestDueAt <= MAX_MESSAGE_DELAY_MS);
+  if (isAnnounced) events.push(createEvent('announcement', latestDueAt, run, schedule, span));
+  run.missedCount += isAnnounced ? unhandledCount - 1 : unhandledCount;
 
   const countAt = listFinalCountInstants(span).findLast((dueAt) => dueAt <= now);
   if (countAt !== undefined && countAt >= run.nextAnnounceAt) {
     events.push(createEvent('count', countAt, run, schedule, span));
   }
-  return { events, missedCount };
 }
 
 export function isRunDue(run: Run, now: number): boolean {
@@ -124,26 +122,19 @@ export function advanceRun(initialRun: Run, schedule: Schedule, now: number): Ru
   if (!isRunDue(initialRun, now)) return { run: initialRun, events: [], finishedAt: null };
 
   const run = { ...initialRun };
-  const events: RunEvent[] = [];
-  let missedAlarmEvent: RunEvent | undefined;
-  const collectEvents = (due: DueEvents): void => {
-    events.push(...due.events);
-    run.missedCount += due.missedCount;
-    missedAlarmEvent = due.missedAlarmEvent ?? missedAlarmEvent;
-  };
-
+  const advance: RunAdvance = { run, events: [], finishedAt: null };
   let span = getPeriodSpan(run, schedule);
   while (span.endAt <= now) {
-    collectEvents(getEventsOfEndedPeriod(run, schedule, span, now));
+    collectEndedPeriod(advance, schedule, span, now);
     const nextPosition = getNextPosition(run, schedule);
-    if (!nextPosition) return { run, events, finishedAt: span.endAt, missedAlarmEvent };
+    if (!nextPosition) return { ...advance, finishedAt: span.endAt };
     run.roundIndex = nextPosition.roundIndex;
     run.periodIndex = nextPosition.periodIndex;
     run.periodStartedAt = span.endAt;
     run.extensionSec = 0;
     span = getPeriodSpan(run, schedule);
   }
-  collectEvents(getEventsOfCurrentPeriod(run, schedule, span, now));
+  collectCurrentPeriod(advance, schedule, span, now);
   run.nextAnnounceAt = getNextEventAt(span, now);
-  return { run, events, finishedAt: null, missedAlarmEvent };
+  return advance;
 }

@@ -39,16 +39,15 @@ export class WaitingList {
    * neither starves a run nor builds a backlog. Returns the replaced item.
    */
   addItem(item: QueueItem): QueueItem | undefined {
-    const runEntries = isPeriodic(item)
-      ? this.entries.filter((entry) => entry.item.runId === item.runId)
-      : [];
-    const replaced = runEntries.find((entry) => isPeriodic(entry.item));
-    if (replaced) this.entries.splice(this.entries.indexOf(replaced), 1);
+    const replacedIndex = this.findAnnouncementIndex(item);
+    const [replaced] = replacedIndex < 0 ? [] : this.entries.splice(replacedIndex, 1);
 
     // The next period must not be announced before the finish event of the previous one.
     const canInherit =
       replaced &&
-      !runEntries.slice(runEntries.indexOf(replaced)).some((entry) => entry.item.kind === 'finish');
+      !this.entries
+        .slice(replacedIndex)
+        .some((entry) => entry.item.runId === item.runId && entry.item.kind === 'finish');
     this.insertEntry(
       canInherit ? { ...replaced, item } : { item, dueAt: item.dueAt, arrivalIndex: this.arrivalCount++ },
     );
@@ -57,10 +56,7 @@ export class WaitingList {
 
   /** Returns whether `item` is periodic and a newer announcement of its run is waiting. */
   hasReplacement(item: QueueItem): boolean {
-    return (
-      isPeriodic(item) &&
-      this.entries.some((entry) => entry.item.runId === item.runId && isPeriodic(entry.item))
-    );
+    return this.findAnnouncementIndex(item) >= 0;
   }
 
   insertEntry(entry: WaitingEntry): void {
@@ -72,5 +68,11 @@ export class WaitingList {
     const removedItems = this.entries.map((entry) => entry.item).filter(predicate);
     this.entries = this.entries.filter((entry) => !predicate(entry.item));
     return removedItems;
+  }
+
+  /** Returns the index of the run's waiting announcement, or -1 if there is none or `item` is not periodic. */
+  private findAnnouncementIndex(item: QueueItem): number {
+    if (!isPeriodic(item)) return -1;
+    return this.entries.findIndex((entry) => entry.item.runId === item.runId && isPeriodic(entry.item));
   }
 }
