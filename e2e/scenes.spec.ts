@@ -21,8 +21,8 @@ for (const [name, scene] of Object.entries({ ...HOME_SCENES, ...EDITOR_SCENES, .
       });
     }
     await preview.copyState(device);
-    await preview.open(scene.conditions);
-    await scene.navigate?.(preview);
+    await preview.openApp(scene.conditions);
+    await scene.openScene?.(preview);
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: `output/screenshots/${project.name}/${name}.png` });

@@ -6,25 +6,25 @@ import type { PreviewPage } from './support/previewPage';
 
 async function createEvening(preview: PreviewPage) {
   await preview.page.clock.install({ time: parseBerlinTime('14:50') });
-  await preview.open();
-  await preview.press('Create a schedule');
-  await preview.fill('Name', 'Evening');
-  await preview.press('Start time');
-  await preview.fill('Start time', '15:00');
-  await preview.press('OK');
-  await preview.press('Period 1');
-  await preview.fill('Minutes', '120');
-  await preview.fill('Every', '10');
-  await preview.press('Save');
+  await preview.openApp();
+  await preview.pressControl('Create a schedule');
+  await preview.fillField('Name', 'Evening');
+  await preview.pressControl('Start time');
+  await preview.fillField('Start time', '15:00');
+  await preview.pressControl('OK');
+  await preview.pressControl('Period 1');
+  await preview.fillField('Minutes', '120');
+  await preview.fillField('Every', '10');
+  await preview.pressControl('Save');
   await preview.waitForText('2 h in all');
-  await preview.press('Save');
+  await preview.pressControl('Save');
   await preview.waitForText('Evening saved');
 }
 
 test('a new schedule is still active after a reload', async ({ preview }) => {
   await createEvening(preview);
 
-  await preview.open();
+  await preview.openApp();
 
   await expect(preview.getControl('switch', 'Evening')).toBeChecked();
 });
@@ -40,31 +40,31 @@ test('a planned schedule announces at its start time', async ({ page, preview })
 
 test('a quick timer survives a reload and ends with its alarm', async ({ page, preview }) => {
   await page.clock.install();
-  await preview.open();
+  await preview.openApp();
   await preview.openManualTab();
-  await preview.press('Start timer: 5 minutes');
+  await preview.pressControl('Start timer: 5 minutes');
 
-  await preview.open();
+  await preview.openApp();
   await page.clock.fastForward('05:00');
 
   await expect(page.getByRole('dialog', { name: 'Alarm: Timer 1' })).toBeVisible();
 });
 
 test('two runs are counted in the notification', async ({ page, preview }) => {
-  await preview.open();
+  await preview.openApp();
   await preview.openManualTab();
 
-  await preview.press('Start timer: 5 minutes');
-  await preview.press('Start timer: 10 minutes');
+  await preview.pressControl('Start timer: 5 minutes');
+  await preview.pressControl('Start timer: 10 minutes');
 
   await expect(page).toHaveTitle(/2 schedules running/);
 });
 
 test('typing in a dialog keeps the cursor position', async ({ page, preview }) => {
-  await preview.open();
+  await preview.openApp();
   await preview.openManualTab();
-  await preview.press('Other duration');
-  await preview.fill('Minutes', '');
+  await preview.pressControl('Other duration');
+  await preview.fillField('Minutes', '');
   await page.keyboard.type('4', { delay: 100 });
 
   await page.keyboard.press('Home');

@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 import { PreviewPage, SOUND_FILE_BYTES } from './support/previewPage';
 
 async function openLibrary(preview: PreviewPage) {
-  await preview.open();
+  await preview.openApp();
   await preview.openDestination('sounds');
 }
 
@@ -23,7 +23,7 @@ async function measurePlaybackSec(preview: PreviewPage, name: string) {
       start.call(this);
     };
   });
-  await preview.press(`Play ${name}`);
+  await preview.pressControl(`Play ${name}`);
   return Number(await preview.page.locator('[data-played-sec]').getAttribute('data-played-sec'));
 }
 
@@ -31,9 +31,9 @@ test('a recording plays after a reload', async ({ preview }) => {
   await openLibrary(preview);
   await preview.pressButtons('sounds.record', 'sounds.record');
   await preview.waitForText(/^0:(0[3-9]|[1-5]\d)$/);
-  await preview.press('Stop');
-  await preview.fill('Name', 'Time to go');
-  await preview.press('Save');
+  await preview.pressControl('Stop');
+  await preview.fillField('Name', 'Time to go');
+  await preview.pressControl('Save');
   await preview.waitForText('Time to go saved');
 
   await openLibrary(preview);
@@ -55,10 +55,10 @@ test('a backup brings a sound to a fresh install', async ({ browser, preview }) 
   const backup = await preview.exportBackup();
   const freshInstall = new PreviewPage(await browser.newPage(), preview.t);
 
-  await freshInstall.open();
+  await freshInstall.openApp();
   await freshInstall.openDestination('settings');
   await freshInstall.pickFile('backup.restore', 'backup.zip', backup);
-  await freshInstall.press('Restore');
+  await freshInstall.pressControl('Restore');
   await freshInstall.waitForText('Backup restored');
   await openLibrary(freshInstall);
 

@@ -1,6 +1,5 @@
 import type { Period } from '@/models/period';
 import type { Schedule } from '@/models/schedule';
-import { toLocalTime } from '@/scheduling/localTime';
 import type { NotificationActionId } from '@/services/device';
 
 import { buildManualSchedule, parseBerlinTime } from './builders';
@@ -29,7 +28,7 @@ export async function launchApp({
   await storeData(device, data);
   prepareDevice?.(device);
   const appProcess = new AppProcess(device);
-  const services = await appProcess.launch();
+  const services = await appProcess.launchProcess();
   return { device, appProcess, services, clock: device.clock, speaker: device.speaker, log: device.log };
 }
 
@@ -53,32 +52,6 @@ export async function startManualRuns(schedules: Schedule[], options: LaunchOpti
   return app;
 }
 
-function formatLocalTime(epochMs: number, { clock }: FakeDevice): string {
-  const { time, second } = toLocalTime(epochMs, clock);
-  return `${time}:${String(second).padStart(2, '0')}`;
-}
-
-/** Returns each utterance as "HH:mm:ss text", in the device's current zone. */
-export function listTimedSpeech(device: FakeDevice): string[] {
-  return device.log
-    .listEvents('speech')
-    .map(({ epochMs, text }) => `${formatLocalTime(epochMs, device)} ${text}`);
-}
-
-/** As `listTimedSpeech`, with each other audible event as "HH:mm:ss type". */
-export function listTimedAudio(device: FakeDevice): string[] {
-  return device.log
-    .listAudibleEvents()
-    .map(
-      ({ epochMs, type, text }) => `${formatLocalTime(epochMs, device)} ${type === 'speech' ? text : type}`,
-    );
-}
-
-/** Returns the start of each utterance as an ISO 8601 string in UTC. */
-export function listSpeechTimestamps({ log }: FakeDevice): string[] {
-  return log.listEvents('speech').map(({ epochMs }) => new Date(epochMs).toISOString());
-}
-
 /** Force-stops the app now, and launches it again at `epochMs`. */
 export async function relaunchAt(
   { appProcess, clock }: Pick<LaunchedApp, 'appProcess' | 'clock'>,
@@ -86,10 +59,10 @@ export async function relaunchAt(
 ) {
   appProcess.forceStop();
   await clock.advanceTo(epochMs);
-  return appProcess.launch();
+  return appProcess.launchProcess();
 }
 
 export async function pressNotificationAction({ notifier }: FakeDevice, actionId: NotificationActionId) {
-  notifier.actionListeners.emit(actionId);
+  notifier.actionListeners.emitEvent(actionId);
   await flushPromises();
 }

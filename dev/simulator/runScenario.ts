@@ -17,7 +17,7 @@ async function applyAction(
 ): Promise<void> {
   switch (action.type) {
     case 'killProcess':
-      return appProcess.kill();
+      return appProcess.killProcess();
     case 'forceStopApp':
       return appProcess.forceStop();
     case 'setTimeZone':
@@ -28,7 +28,7 @@ async function applyAction(
   }
 
   // A user's control needs a running app.
-  const { controls } = await appProcess.launch();
+  const { controls } = await appProcess.launchProcess();
   switch (action.type) {
     case 'launchApp':
       return device.lifecycle.setForeground(true);
@@ -50,7 +50,7 @@ export async function runScenario(scenario: Scenario): Promise<ScenarioResult> {
   device.speaker.speechDurationMs = scenario.speechDurationMs;
   await storeData(device, scenario);
   const appProcess = new AppProcess(device);
-  await appProcess.launch();
+  await appProcess.launchProcess();
 
   for (const action of [...scenario.actions].sort((left, right) => left.timestamp - right.timestamp)) {
     await device.clock.advanceTo(action.timestamp);

@@ -29,7 +29,7 @@ async function recordSound(preview: PreviewPage) {
 function createClockScene(theme: ClockThemeId): Scene {
   return {
     isLandscape: true,
-    navigate: createNavigation('clock'),
+    openScene: createNavigation('clock'),
     async createState() {
       const app = await (theme === 'ocean' ? createRunningState() : createPopulatedState());
       await app.services.stores.settings.save((settings) => ({ ...settings, theme }));
@@ -41,35 +41,38 @@ function createClockScene(theme: ClockThemeId): Scene {
 const createState = createPopulatedState;
 
 export const DRAWER_SCENES: Record<string, Scene> = {
-  'sounds-empty': { navigate: createNavigation('sounds') },
+  'sounds-empty': { openScene: createNavigation('sounds') },
   'sounds-playing': {
     createState,
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openDestination('sounds');
-      await preview.press(preview.t('sounds.play', { name: 'Time to go' }));
+      await preview.pressControl(preview.t('sounds.play', { name: 'Time to go' }));
     },
   },
   'sounds-missing-file': {
     createState: createDamagedState,
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openDestination('sounds');
       await preview.page.getByText(preview.t('sounds.missing')).scrollIntoViewIfNeeded();
     },
   },
-  'sounds-in-use': { createState, navigate: (preview) => selectSoundOption(preview, 'actions.delete') },
-  'sounds-rename': { createState, navigate: (preview) => selectSoundOption(preview, 'actions.rename') },
-  'sounds-limit': { createState: createStateAtLimits, navigate: createNavigation('sounds', 'sounds.record') },
+  'sounds-in-use': { createState, openScene: (preview) => selectSoundOption(preview, 'actions.delete') },
+  'sounds-rename': { createState, openScene: (preview) => selectSoundOption(preview, 'actions.rename') },
+  'sounds-limit': {
+    createState: createStateAtLimits,
+    openScene: createNavigation('sounds', 'sounds.record'),
+  },
   'sounds-import-error': {
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openDestination('sounds');
       await preview.pickFile('sounds.pick', 'notes.mp3', Buffer.from('text'));
       await preview.waitForText(preview.t('errors.soundUndecodable'));
     },
   },
-  'recorder-ready': { navigate: createNavigation('sounds', 'sounds.record') },
-  'recorder-recording': { navigate: recordSound },
+  'recorder-ready': { openScene: createNavigation('sounds', 'sounds.record') },
+  'recorder-recording': { openScene: recordSound },
   'recorder-recorded': {
-    async navigate(preview) {
+    async openScene(preview) {
       await recordSound(preview);
       await preview.pressButtons('actions.stop');
       await preview.waitForText(preview.t('recorder.recorded'));
@@ -77,45 +80,45 @@ export const DRAWER_SCENES: Record<string, Scene> = {
   },
   'recorder-denied': {
     conditions: 'microphone=denied',
-    navigate: createNavigation('sounds', 'sounds.record', 'sounds.record'),
+    openScene: createNavigation('sounds', 'sounds.record', 'sounds.record'),
   },
 
-  'history-empty': { navigate: createNavigation('history') },
-  history: { createState, navigate: createNavigation('history') },
-  'history-clear': { createState, navigate: createNavigation('history', 'history.clear') },
+  'history-empty': { openScene: createNavigation('history') },
+  history: { createState, openScene: createNavigation('history') },
+  'history-clear': { createState, openScene: createNavigation('history', 'history.clear') },
 
-  settings: { navigate: createNavigation('settings') },
-  'settings-languages': { navigate: createNavigation('settings', 'settings.language') },
-  'settings-themes': { navigate: createNavigation('settings', 'settings.clockTheme') },
-  'settings-voice-missing': { conditions: 'voices=none', navigate: createNavigation('settings') },
+  settings: { openScene: createNavigation('settings') },
+  'settings-languages': { openScene: createNavigation('settings', 'settings.language') },
+  'settings-themes': { openScene: createNavigation('settings', 'settings.clockTheme') },
+  'settings-voice-missing': { conditions: 'voices=none', openScene: createNavigation('settings') },
   'settings-voice-instructions': {
     conditions: 'voices=none&device=ios',
-    navigate: createNavigation('settings', 'voice.install'),
+    openScene: createNavigation('settings', 'voice.install'),
   },
   'backup-restore': {
     createState,
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openDestination('settings');
       await preview.pickFile('backup.restore', 'backup.zip', await preview.exportBackup());
       await preview.waitForText(preview.t('backup.restoreTitle'));
     },
   },
   'backup-error': {
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openDestination('settings');
       await preview.pickFile('backup.restore', 'notes.zip', Buffer.from('text'));
       await preview.waitForText(preview.t('errors.backupForeign'));
     },
   },
-  reliability: { navigate: createNavigation('settings', 'reliability.title') },
+  reliability: { openScene: createNavigation('settings', 'reliability.title') },
   'reliability-problems': {
     conditions: 'notifications=denied&exactAlarms=denied&battery=restricted&volume=0&voices=none',
-    navigate: createNavigation('settings', 'reliability.title'),
+    openScene: createNavigation('settings', 'reliability.title'),
   },
   'reliability-test': {
-    navigate: createNavigation('settings', 'reliability.title', 'reliability.test.title'),
+    openScene: createNavigation('settings', 'reliability.title', 'reliability.test.title'),
   },
 
-  'clock-portrait': { createState: createRunningState, navigate: createNavigation('clock') },
+  'clock-portrait': { createState: createRunningState, openScene: createNavigation('clock') },
   ...Object.fromEntries(CLOCK_THEME_IDS.map((theme) => [`clock-${theme}`, createClockScene(theme)])),
 };

@@ -16,7 +16,7 @@ const openManualTab = (preview: PreviewPage) => preview.openManualTab();
 
 async function openManualRun(preview: PreviewPage, name = 'Pasta') {
   await preview.openManualTab();
-  await preview.press(preview.t('card.openRun', { name }));
+  await preview.pressControl(preview.t('card.openRun', { name }));
 }
 
 export const HOME_SCENES: Record<string, Scene> = {
@@ -24,49 +24,49 @@ export const HOME_SCENES: Record<string, Scene> = {
   planned: { createState: createPopulatedState },
   'planned-running': {
     createState: createRunningState,
-    navigate: (preview) => preview.pressButtons('home.speakTime'),
+    openScene: (preview) => preview.pressButtons('home.speakTime'),
   },
   'planned-muted': { createState: createMutedState },
   'planned-long-text': { createState: createLongTextState },
   'planned-menu': {
     createState: createPopulatedState,
-    navigate: (preview) => preview.openOptions('Morning'),
+    openScene: (preview) => preview.openOptions('Morning'),
   },
   'planned-limit': {
     createState: createStateAtLimits,
-    navigate: (preview) => preview.pressButtons('home.newSchedule'),
+    openScene: (preview) => preview.pressButtons('home.newSchedule'),
   },
-  'mute-menu': { navigate: (preview) => preview.pressButtons('mute.title') },
-  drawer: { createState: createPopulatedState, navigate: (preview) => preview.openDrawer() },
+  'mute-menu': { openScene: (preview) => preview.pressButtons('mute.title') },
+  drawer: { createState: createPopulatedState, openScene: (preview) => preview.openDrawer() },
 
-  'manual-empty': { navigate: openManualTab },
-  'manual-running': { createState: createRunningState, navigate: openManualTab },
-  'manual-paused': { createState: createPausedState, navigate: openManualTab },
-  'manual-long-text': { createState: createLongTextState, navigate: openManualTab },
+  'manual-empty': { openScene: openManualTab },
+  'manual-running': { createState: createRunningState, openScene: openManualTab },
+  'manual-paused': { createState: createPausedState, openScene: openManualTab },
+  'manual-long-text': { createState: createLongTextState, openScene: openManualTab },
   'quick-duration-error': {
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openManualTab();
       await preview.pressButtons('quickStart.otherDuration');
-      await preview.fill(preview.t('fields.hours'), '25');
+      await preview.fillField(preview.t('fields.hours'), '25');
       await preview.pressButtons('actions.start');
     },
   },
   'quick-until': {
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openManualTab();
       await preview.pressButtons('quickStart.until');
     },
   },
   'quick-since': {
-    async navigate(preview) {
+    async openScene(preview) {
       await preview.openManualTab();
       await preview.pressButtons('quickStart.since');
-      await preview.press(preview.t('quickStart.earlier'), 'radio');
+      await preview.pressControl(preview.t('quickStart.earlier'), 'radio');
     },
   },
 
   run: {
-    navigate: openManualRun,
+    openScene: openManualRun,
     // An announcement falls due while the app is stopped, so that it is spoken at launch.
     async createState() {
       const app = await createRunningState();
@@ -75,18 +75,18 @@ export const HOME_SCENES: Record<string, Scene> = {
       return app;
     },
   },
-  'run-paused': { createState: createPausedState, navigate: openManualRun },
+  'run-paused': { createState: createPausedState, openScene: openManualRun },
   'run-planned': {
     createState: createRunningState,
-    navigate: (preview) => preview.press(preview.t('card.openRun', { name: 'Morning' })),
+    openScene: (preview) => preview.pressControl(preview.t('card.openRun', { name: 'Morning' })),
   },
   'run-long-text': {
     createState: createLongTextState,
-    navigate: (preview) => openManualRun(preview, LONG_TEXT_SCHEDULES.manual.name),
+    openScene: (preview) => openManualRun(preview, LONG_TEXT_SCHEDULES.manual.name),
   },
   'run-ended': {
     createState: createLongTextState,
-    async navigate(preview) {
+    async openScene(preview) {
       await openManualRun(preview, LONG_TEXT_SCHEDULES.manual.name);
       await preview.pressButtons('run.skip');
     },
@@ -102,13 +102,13 @@ export const HOME_SCENES: Record<string, Scene> = {
   'banner-expo-go': { createState: createPopulatedState, conditions: 'device=expo-go' },
   'banner-engine-failure': {
     conditions: 'speech=failing',
-    navigate: (preview) => preview.pressButtons('home.speakTime'),
+    openScene: (preview) => preview.pressButtons('home.speakTime'),
   },
   'banner-read-failure': { conditions: 'storage=read-failure' },
   'banner-write-failure': {
     createState: createRunningState,
     conditions: 'storage=write-failure',
-    navigate: (preview) => preview.press(preview.t('card.stop', { name: 'Morning' })),
+    openScene: (preview) => preview.pressControl(preview.t('card.stop', { name: 'Morning' })),
   },
   'banner-damaged-data': { createState: createDamagedState },
 };

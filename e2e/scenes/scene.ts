@@ -9,5 +9,5 @@ export interface Scene {
   /** A query string of simulated device conditions. */
   conditions?: string;
   isLandscape?: boolean;
-  navigate?(preview: PreviewPage): Promise<void>;
+  openScene?(preview: PreviewPage): Promise<void>;
 }

@@ -25,7 +25,7 @@ export async function createPopulatedState() {
   });
   app.appProcess.forceStop();
   await app.clock.advanceTo(parseBerlinTime('10:12', '2027-01-10'));
-  const services = await app.appProcess.launch();
+  const services = await app.appProcess.launchProcess();
   services.reliability.updatePrompts({ acknowledgedBootCount: 1 });
   await app.clock.advanceTo(parseBerlinTime('12:31', '2027-01-10'));
   services.controls.startRun(lunch.id);
@@ -68,7 +68,7 @@ export async function createMutedState() {
   const app = await createRingingState();
   app.services.controls.handleNotificationAction('snooze');
   app.services.controls.handleNotificationAction('dismiss');
-  app.services.controls.mute(3_600_000);
+  app.services.controls.muteAnnouncements(3_600_000);
   await app.services.schedules.setSkippedStart(hourly.id, parseBerlinTime('08:00'));
   await app.clock.advanceTo(parseBerlinTime('07:36'));
   return app;

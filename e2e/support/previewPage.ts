@@ -17,7 +17,7 @@ export class PreviewPage {
   ) {}
 
   /** `conditions` is a query string of simulated device conditions. */
-  async open(conditions = '') {
+  async openApp(conditions = '') {
     await this.page.goto(`/?fontScale=${this.fontScale}&${conditions}`);
     await this.page.locator('[role=tablist]').waitFor();
   }
@@ -56,25 +56,25 @@ export class PreviewPage {
     return this.page.getByRole(role, { name: new RegExp(`^${pattern}($|, )`) });
   }
 
-  async press(name: string, role: Role = 'button') {
+  async pressControl(name: string, role: Role = 'button') {
     await this.getControl(role, name).click();
   }
 
   /** Presses, in order, the buttons that are labelled with the translations of `keys`. */
   async pressButtons(...keys: ParseKeys[]) {
-    for (const key of keys) await this.press(this.t(key));
+    for (const key of keys) await this.pressControl(this.t(key));
   }
 
-  async fill(name: string, text: string) {
+  async fillField(name: string, text: string) {
     await this.getControl('textbox', name).fill(text);
   }
 
   async openManualTab() {
-    await this.press(this.t('navigation.manual'), 'tab');
+    await this.pressControl(this.t('navigation.manual'), 'tab');
   }
 
   async openOptions(name: string) {
-    await this.press(this.t('actions.optionsFor', { name }));
+    await this.pressControl(this.t('actions.optionsFor', { name }));
   }
 
   /** Does nothing on a tablet, where the drawer is always open. */

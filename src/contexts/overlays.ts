@@ -39,7 +39,7 @@ export class Overlays {
 
   showMessage(text: string, severity: SnackbarMessage['severity'] = 'info'): void {
     this.state.setState({ message: { text, severity } });
-    this.screenReader.announce(text);
+    this.screenReader.announceText(text);
   }
 
   hideMessage(): void {

@@ -25,7 +25,7 @@ export class ScreenReader {
     private readonly nativeViews: NativeViews,
   ) {}
 
-  announce(text: string): void {
+  announceText(text: string): void {
     if (this.pendingTexts.at(-1) !== text) this.pendingTexts.push(text);
     this.scheduleFlush();
   }
@@ -52,10 +52,10 @@ export class ScreenReader {
 
   private scheduleFlush(): void {
     this.cancelFlush?.();
-    this.cancelFlush = this.services.device.clock.startTimeout(() => this.flush(), OUTPUT_DELAY_MS);
+    this.cancelFlush = this.services.device.clock.startTimeout(() => this.flushOutput(), OUTPUT_DELAY_MS);
   }
 
-  private flush(): void {
+  private flushOutput(): void {
     const { queue, stores, device } = this.services;
     const isAudioPlaying = queue.isBusy.getState();
     // An alarm plays until it is dismissed, so the move to Dismiss cannot wait for it.

@@ -16,9 +16,9 @@ export function useRecordingSession(): RecordingSession {
     const unsubscribeState = session.state.subscribe(({ status }, previous) => {
       const { t } = services.localization.getLocalizer();
       if (status === previous.status) return;
-      if (status === 'recorded') screenReader.announce(t('recorder.recorded'));
-      if (status === 'denied') screenReader.announce(t('recorder.microphoneDenied'));
-      if (status === 'failed') screenReader.announce(t('errors.recordingFailed'));
+      if (status === 'recorded') screenReader.announceText(t('recorder.recorded'));
+      if (status === 'denied') screenReader.announceText(t('recorder.microphoneDenied'));
+      if (status === 'failed') screenReader.announceText(t('errors.recordingFailed'));
     });
     return () => {
       unsubscribeLifecycle();

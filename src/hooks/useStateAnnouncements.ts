@@ -40,7 +40,7 @@ function announceRunChanges({
     for (const schedule of stores.schedules.getValue()) {
       const change = getRunChange(previousRuns.get(schedule.id), runs.get(schedule.id), schedule, now);
       if (change) {
-        screenReader.announce(localization.getLocalizer().t(`status.${change}`, { name: schedule.name }));
+        screenReader.announceText(localization.getLocalizer().t(`status.${change}`, { name: schedule.name }));
       }
     }
   });
@@ -53,7 +53,7 @@ function announceVoiceProblems({
   return voices.state.subscribe((state, previousState) => {
     const problem = getVoiceProblem(state);
     if (problem && problem !== getVoiceProblem(previousState)) {
-      screenReader.announce(localization.getLocalizer().t(`voice.${problem}`));
+      screenReader.announceText(localization.getLocalizer().t(`voice.${problem}`));
     }
   });
 }

@@ -29,7 +29,7 @@ it('uses the new zone after a refresh', () => {
   timeZone.getUtcOffsetMinutes(WINTER_NOON);
 
   setDeviceTimeZone('Asia/Kolkata');
-  timeZone.refresh();
+  timeZone.clearCache();
 
   expect(timeZone.getUtcOffsetMinutes(WINTER_NOON)).toBe(330);
 });

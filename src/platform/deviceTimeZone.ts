@@ -25,7 +25,7 @@ export class DeviceTimeZone {
   }
 
   /** Makes later calls use the zone that the device has then. */
-  refresh(): void {
+  clearCache(): void {
     this.formatter = null;
     this.offsetsByInstant.clear();
   }

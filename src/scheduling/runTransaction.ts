@@ -52,7 +52,7 @@ export class RunTransaction {
   /** Brings the schedule's run up to `now`, which can start, advance or end it. Idempotent. */
   reconcileSchedule(schedule: Schedule): void {
     if (schedule.kind === 'planned' && !schedule.active) {
-      this.deactivate(schedule);
+      this.deactivateSchedule(schedule);
       return;
     }
     const run = this.runs.get(schedule.id);
@@ -108,7 +108,7 @@ export class RunTransaction {
     }
   }
 
-  private deactivate(schedule: Schedule): void {
+  private deactivateSchedule(schedule: Schedule): void {
     this.stopRun(schedule);
     const occurrence = this.occurrences.get(schedule.id);
     if (occurrence?.outcome !== 'stopped') return;

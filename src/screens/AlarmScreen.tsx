@@ -119,7 +119,7 @@ export function AlarmScreen(): ReactElement | null {
 
   const snoozeAlarm = (): void => {
     services.controls.snoozeAlarm(alarm.id);
-    screenReader.announce(t('notification.alarmSnoozed'));
+    screenReader.announceText(t('notification.alarmSnoozed'));
   };
   return (
     <RingingAlarm

@@ -40,7 +40,7 @@ export function ClockScreen(): ReactElement {
   const selectNextTheme = (): void => {
     const nextThemeId = CLOCK_THEME_IDS[CLOCK_THEME_IDS.indexOf(themeId) + 1] ?? CLOCK_THEME_IDS[0];
     saveThemeId(nextThemeId);
-    screenReader.announce(t(`clock.themes.${nextThemeId}`));
+    screenReader.announceText(t(`clock.themes.${nextThemeId}`));
   };
 
   return (

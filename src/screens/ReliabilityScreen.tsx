@@ -53,7 +53,7 @@ export function ReliabilityScreen(): ReactElement {
   const { reliability, device } = useServices();
   const { t } = useLocalizer();
   const { checks, summary } = useReliabilityReport();
-  useEffect(() => void reliability.refresh(), [reliability]);
+  useEffect(() => void reliability.refreshChecks(), [reliability]);
 
   return (
     <Screen title={t('reliability.title')} leading="back">

@@ -45,21 +45,21 @@ function subscribeToChanges({
 }: Services): void {
   device.wakeUpTimer.subscribe({
     onDue: () => scheduler.reconcileRuns(),
-    onImminent: () => void voices.refresh(),
+    onImminent: () => void voices.refreshList(),
   });
-  device.clock.subscribeToChanges(() => scheduler.refresh());
+  device.clock.subscribeToChanges(() => scheduler.refreshLocalTimes());
   device.lifecycle.subscribe((isForeground) => {
     if (!isForeground) return;
-    localization.refresh();
-    scheduler.refresh();
-    void reliability.refresh();
+    localization.refreshOptions();
+    scheduler.refreshLocalTimes();
+    void reliability.refreshChecks();
   });
   stores.settings.state.subscribe((settings, previous) => {
     const hasVoiceListChanged =
       settings.language !== previous.language || settings.engineId !== previous.engineId;
-    if (hasVoiceListChanged) voices.invalidate();
-    if (hasVoiceListChanged || settings.stream !== previous.stream) void reliability.refresh();
-    localization.refresh();
+    if (hasVoiceListChanged) voices.invalidateList();
+    if (hasVoiceListChanged || settings.stream !== previous.stream) void reliability.refreshChecks();
+    localization.refreshOptions();
     scheduler.reconcileRuns();
   });
   reliability.state.subscribe(({ notificationPermission }, previous) => {
@@ -68,7 +68,7 @@ function subscribeToChanges({
       previous.notificationPermission !== null &&
       notificationPermission !== previous.notificationPermission
     ) {
-      scheduler.refresh();
+      scheduler.refreshLocalTimes();
     }
   });
   device.notifier.subscribeToActions((actionId) => controls.handleNotificationAction(actionId));
@@ -79,10 +79,10 @@ async function startServices(services: Services): Promise<void> {
   const releaseWakeLock = device.wakeLock.acquire();
   try {
     await stores.load();
-    localization.refresh();
+    localization.refreshOptions();
     subscribeToChanges(services);
     scheduler.reconcileRuns();
-    if (device.lifecycle.isForeground()) void reliability.refresh();
+    if (device.lifecycle.isForeground()) void reliability.refreshChecks();
   } finally {
     releaseWakeLock();
   }

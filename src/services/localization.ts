@@ -24,7 +24,7 @@ export class Localization {
   }
 
   /** Applies a change of the settings or of the device's language. */
-  refresh(): void {
+  refreshOptions(): void {
     const options = this.readOptions();
     const { locale, hour24 } = this.options.getState();
     if (options.locale === locale && options.hour24 === hour24) return;

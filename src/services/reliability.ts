@@ -58,13 +58,13 @@ export class ReliabilityMonitor {
     private readonly voices: VoiceCatalog,
   ) {}
 
-  async refresh(): Promise<void> {
+  async refreshChecks(): Promise<void> {
     const { systemSettings, audioSession, clock } = this.device;
     const bootCount = clock.getBootReference()?.bootCount ?? null;
     if (bootCount !== null && this.stores.prompts.getValue().acknowledgedBootCount === null) {
       this.updatePrompts({ acknowledgedBootCount: bootCount });
     }
-    void this.voices.refresh();
+    void this.voices.refreshList();
     this.state.setState({
       notificationPermission: await systemSettings.getNotificationPermission().catch(() => null),
       canScheduleExactAlarms: systemSettings.canScheduleExactAlarms(),
@@ -82,7 +82,7 @@ export class ReliabilityMonitor {
     else if (checkId === 'notifications' && this.state.getState().notificationPermission === 'undetermined') {
       await systemSettings.requestNotificationPermission();
     } else await systemSettings.openPage(checkId);
-    await this.refresh();
+    await this.refreshChecks();
   }
 
   updatePrompts(changes: Partial<Prompts>): void {

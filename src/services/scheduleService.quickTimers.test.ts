@@ -1,5 +1,6 @@
 import { buildManualSchedules, parseBerlinTime } from '@test/builders';
-import { launchApp, type LaunchOptions, listTimedAudio, listTimedSpeech } from '@test/launchApp';
+import { listTimedAudio, listTimedSpeech } from '@test/audioLog';
+import { launchApp, type LaunchOptions } from '@test/launchApp';
 
 import type { QuickTimerRequest } from '@/scheduling/quickTimers';
 
@@ -92,7 +93,7 @@ describe('a quick timer', () => {
   it('survives process death', async () => {
     const { appProcess, clock, device } = await startQuickTimer(ONE_MINUTE);
 
-    appProcess.kill();
+    appProcess.killProcess();
     await clock.advanceTime(60_000);
 
     expect(listTimedAudio(device)).toEqual(['12:00:00 1 minute remaining', '12:01:00 alarmStart']);

@@ -1,11 +1,6 @@
 import { buildEveningSchedule, buildManualSchedule, buildPeriod, parseBerlinTime } from '@test/builders';
-import {
-  launchApp,
-  listSpeechTimestamps,
-  listTimedSpeech,
-  relaunchAt,
-  startManualRun,
-} from '@test/launchApp';
+import { listSpeechTimestamps, listTimedSpeech } from '@test/audioLog';
+import { launchApp, relaunchAt, startManualRun } from '@test/launchApp';
 
 const EVENING = buildEveningSchedule();
 

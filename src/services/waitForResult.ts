@@ -17,18 +17,18 @@ export function waitForResult<Value>(
   if (signal?.aborted) return Promise.resolve({ status: 'aborted' });
 
   return new Promise((resolve) => {
-    const settle = (result: WaitResult<Value>): void => {
+    const settleResult = (result: WaitResult<Value>): void => {
       cancelTimeout();
       signal?.removeEventListener('abort', handleAbort);
       resolve(result);
     };
-    const handleAbort = (): void => settle({ status: 'aborted' });
-    const cancelTimeout = clock.startTimeout(() => settle({ status: 'timedOut' }), timeoutMs);
+    const handleAbort = (): void => settleResult({ status: 'aborted' });
+    const cancelTimeout = clock.startTimeout(() => settleResult({ status: 'timedOut' }), timeoutMs);
     signal?.addEventListener('abort', handleAbort);
 
     new Promise<Value>((resolveOperation) => resolveOperation(operation())).then(
-      (value) => settle({ status: 'completed', value }),
-      () => settle({ status: 'failed' }),
+      (value) => settleResult({ status: 'completed', value }),
+      () => settleResult({ status: 'failed' }),
     );
   });
 }

@@ -82,14 +82,14 @@ export class AppProcess {
 
   constructor(private readonly device: FakeDevice) {
     const restartProcess = (): void => {
-      if (!this.instance && !this.isForceStopped) void this.launch();
+      if (!this.instance && !this.isForceStopped) void this.launchProcess();
     };
     device.wakeUpTimer.subscribe({ onDue: restartProcess });
     device.clock.subscribeToChanges(restartProcess);
   }
 
   /** Starts the app from storage, unless it is already running. */
-  async launch(): Promise<AppServices> {
+  async launchProcess(): Promise<AppServices> {
     if (this.instance) return this.instance.services;
     const connection = new DeviceConnection(this.device);
     const services = createAppServices(connection.services);
@@ -100,7 +100,7 @@ export class AppProcess {
   }
 
   /** Loses memory and audio. Storage and the armed wake-up remain. */
-  kill(): void {
+  killProcess(): void {
     this.instance?.connection.close();
     this.instance = null;
     this.device.speaker.stopWithoutCallback();
@@ -110,7 +110,7 @@ export class AppProcess {
   }
 
   forceStop(): void {
-    this.kill();
+    this.killProcess();
     this.isForceStopped = true;
     this.device.wakeUpTimer.arm(null);
     this.device.notifier.status = null;

@@ -63,12 +63,12 @@ export class FakeClock implements Clock {
 
   setTime(now: number): void {
     this.bootedAt = now - this.elapsedMs;
-    this.changeListeners.emit();
+    this.changeListeners.emitEvent();
   }
 
   setTimeZone(timeZone: string): void {
     this.offsetFormat = createOffsetFormat(timeZone);
-    this.changeListeners.emit();
+    this.changeListeners.emitEvent();
   }
 
   /** Fires each timeout at its own instant, and lets promises settle in between. */
@@ -120,7 +120,7 @@ export class FakeWakeUpTimer implements WakeUpTimer {
       () => {
         this.armedAt = null;
         this.wakeUpCount += 1;
-        this.dueListeners.emit();
+        this.dueListeners.emitEvent();
       },
       dueAt - this.clock.getNow() + this.latencyMs,
     );

@@ -96,7 +96,7 @@ export class FakeLifecycle implements Lifecycle {
 
   setForeground(isForeground: boolean): void {
     this.isActive = isForeground;
-    this.listeners.emit(isForeground);
+    this.listeners.emitEvent(isForeground);
   }
 }
 

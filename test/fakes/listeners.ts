@@ -8,7 +8,7 @@ export class Listeners<Arguments extends unknown[] = []> {
     return () => this.listeners.delete(listener);
   }
 
-  emit(...values: Arguments): void {
+  emitEvent(...values: Arguments): void {
     for (const listener of [...this.listeners]) listener(...values);
   }
 }

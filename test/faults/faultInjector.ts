@@ -23,7 +23,7 @@ export class FaultInjector {
     this.interceptFileWrites(device);
   }
 
-  uninstall(): void {
+  restoreOperations(): void {
     jest.restoreAllMocks();
   }
 
@@ -37,7 +37,7 @@ export class FaultInjector {
 
     this.faultedStep ??= `step ${index}, ${description}`;
     if (kind !== 'process death') throw new Error(`Injected failure of ${description}`);
-    this.appProcess.kill();
+    this.appProcess.killProcess();
     return new Promise(() => undefined);
   }
 

@@ -73,10 +73,10 @@ async function runTrial(
   let outcome: Trial['outcome'] = { status: 'interrupted' };
   void Promise.allSettled([runAction()]).then(([result]) => (outcome = result));
   await app.clock.advanceTime(1000);
-  app.appProcess.kill();
-  injector.uninstall();
+  app.appProcess.killProcess();
+  injector.restoreOperations();
 
-  const relaunchedApp = { ...app, services: await app.appProcess.launch() };
+  const relaunchedApp = { ...app, services: await app.appProcess.launchProcess() };
   await app.clock.advanceTime(10_000);
   const { faultedStep } = injector;
   return { kind, faultedStep, app: relaunchedApp, outcome, before, after: captureUserData(relaunchedApp) };

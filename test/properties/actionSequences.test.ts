@@ -30,7 +30,7 @@ const ACTIONS = {
   stopAllRuns: ({ device }) => pressNotificationAction(device, 'stop'),
   dismissAlarm: ({ device }) => pressNotificationAction(device, 'dismiss'),
   snoozeAlarm: ({ device }) => pressNotificationAction(device, 'snooze'),
-  muteAnnouncements: ({ services }) => services.controls.mute(30_000),
+  muteAnnouncements: ({ services }) => services.controls.muteAnnouncements(30_000),
   speakStatus: ({ services }) => services.audio.speakStatus(),
   previewSound: ({ services }) => services.audio.previewSound('rising_alarm'),
   toggleCall: ({ device }) => (device.audioSession.hasCall = !device.audioSession.hasCall),

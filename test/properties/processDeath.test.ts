@@ -21,8 +21,8 @@ async function listAudioEvents(schedules: Schedule[], kills: { delayMs: number; 
   for (const { delayMs, isRelaunched } of kills) {
     await clock.advanceTime(delayMs);
     // The queue holds audio focus unless it is empty.
-    if (!device.audioSession.hasFocus) appProcess.kill();
-    if (isRelaunched) await appProcess.launch();
+    if (!device.audioSession.hasFocus) appProcess.killProcess();
+    if (isRelaunched) await appProcess.launchProcess();
   }
   await clock.advanceTime(SETTLING_TIME_MS);
   return log.listAudibleEvents();

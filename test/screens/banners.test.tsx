@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEveningSchedule, buildManualSchedule } from '@test/builders';
-import { listTimedSpeech } from '@test/launchApp';
+import { listTimedSpeech } from '@test/audioLog';
 import { getControl, openManualTab, pressButtons, pressControl, renderApp } from '@test/renderApp';
 
 describe('an engine that hangs for 45 seconds, with announcements every 10 seconds', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { parseBerlinTime } from '@test/builders';
-import { listTimedSpeech } from '@test/launchApp';
+import { listTimedSpeech } from '@test/audioLog';
 import {
   enterText,
   openManualTab,

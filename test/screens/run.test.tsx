@@ -81,7 +81,7 @@ describe('a planned run opened from its notification', () => {
   async function tapNotification() {
     const evening = buildEveningSchedule();
     const app = await renderApp({ now: parseBerlinTime('16:59'), schedules: [evening] });
-    await applyChange(() => app.device.notifier.tapListeners.emit(evening.id));
+    await applyChange(() => app.device.notifier.tapListeners.emitEvent(evening.id));
     return app;
   }
 

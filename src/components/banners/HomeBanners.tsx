@@ -19,8 +19,8 @@ export function MuteBanner(): ReactElement | null {
   if (!isMuted) return null;
 
   const handleUnmute = (): void => {
-    services.controls.unmute();
-    screenReader.announce(t('mute.unmuted'));
+    services.controls.unmuteAnnouncements();
+    screenReader.announceText(t('mute.unmuted'));
   };
   return (
     <Banner
@@ -36,7 +36,7 @@ function SnoozeBanners(): ReactElement[] {
   const { t, formatter } = useLocalizer();
   const dismissAlarm = (alarmId: string, name: string): void => {
     services.controls.dismissAlarm(alarmId);
-    screenReader.announce(t('status.stopped', { name }));
+    screenReader.announceText(t('status.stopped', { name }));
   };
   return useStore(services.stores.alarms.state)
     .filter((alarm) => alarm.state === 'snoozed')

@@ -75,7 +75,7 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   const handleInvalid = (errors: FieldErrors<Values>): void => {
     const fieldName = Object.keys(defaultValues).find((name) => name in errors) as Path<Values>;
     form.setFocus(fieldName);
-    screenReader.announce(String(errors[fieldName]?.message));
+    screenReader.announceText(String(errors[fieldName]?.message));
   };
   const createSubmitHandler = (onSubmit: (output: Output) => unknown) => (): void =>
     void runAction(async () => {

@@ -34,8 +34,8 @@ export function HomeActions(): ReactElement {
   const navigation = useAppNavigation();
 
   const muteAnnouncements = (durationMs: number): void => {
-    services.controls.mute(durationMs);
-    screenReader.announce(
+    services.controls.muteAnnouncements(durationMs);
+    screenReader.announceText(
       t('mute.mutedUntil', { time: formatter.formatInstant(services.device.clock.getNow() + durationMs) }),
     );
   };

@@ -59,7 +59,7 @@ export function PlannedCard({ schedule }: { schedule: Schedule }): ReactElement 
   const setSkippedStart = (startAt: number | null): Promise<void> =>
     runAction(async () => {
       await services.schedules.setSkippedStart(id, startAt);
-      screenReader.announce(startAt === null ? t('status.skipUndone') : describeSkip(startAt, 'words'));
+      screenReader.announceText(startAt === null ? t('status.skipUndone') : describeSkip(startAt, 'words'));
     });
 
   const durationSec = getTotalDurationSec(schedule);

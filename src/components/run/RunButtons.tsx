@@ -24,13 +24,15 @@ export function RunButtons({ run, schedule }: ActiveRun): ReactElement {
 
   const handleExtend = (): void => {
     controls.extendPeriod(schedule.id);
-    screenReader.announce(t('status.minuteAdded'));
+    screenReader.announceText(t('status.minuteAdded'));
   };
   const handleSkip = (): void => {
     const position = getNextPosition(run, schedule);
     controls.skipPeriod(schedule.id);
     if (position) {
-      screenReader.announce(describePosition({ run: { ...run, ...position }, schedule }, localizer, 'words'));
+      screenReader.announceText(
+        describePosition({ run: { ...run, ...position }, schedule }, localizer, 'words'),
+      );
     }
   };
   const handleStop = (): void => {

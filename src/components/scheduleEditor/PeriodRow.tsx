@@ -37,17 +37,19 @@ export const PeriodRow = memo(function PeriodRow({
 
   const movePeriod = (targetIndex: number): void => {
     updatePeriods((periods) => periods.toSpliced(index, 1).toSpliced(targetIndex, 0, period));
-    screenReader.announce(t('scheduleEditor.periodMoved', { number: targetIndex + 1, total: periodCount }));
+    screenReader.announceText(
+      t('scheduleEditor.periodMoved', { number: targetIndex + 1, total: periodCount }),
+    );
   };
   const duplicatePeriod = (): void => {
     updatePeriods((periods) =>
       periods.toSpliced(index + 1, 0, { ...period, id: services.device.createId() }),
     );
-    screenReader.announce(t('scheduleEditor.periodDuplicated'));
+    screenReader.announceText(t('scheduleEditor.periodDuplicated'));
   };
   const deletePeriod = (): void => {
     updatePeriods((periods) => periods.filter(({ id }) => id !== period.id));
-    screenReader.announce(t('status.deleted', { name }));
+    screenReader.announceText(t('status.deleted', { name }));
   };
 
   const commands: Command[] = [];

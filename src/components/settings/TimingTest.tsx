@@ -27,7 +27,7 @@ function Result({ delayMs }: { delayMs: number | null }): ReactElement {
     const delay = formatter.formatQuantity(formatter.formatDecimal(delayMs / SECOND_MS), 'second');
     message = t(isOnTime ? 'reliability.test.onTime' : 'reliability.test.late', { delay });
   }
-  useEffect(() => screenReader.announce(message), [screenReader, message]);
+  useEffect(() => screenReader.announceText(message), [screenReader, message]);
   return <Banner infoIcon={isOnTime ? 'check-circle-outline' : undefined} message={message} />;
 }
 
@@ -41,7 +41,9 @@ export function TimingTest(): ReactElement {
   const toggleTest = (): void => {
     if (isPending) return services.controls.cancelTimingTest();
     services.controls.startTimingTest();
-    screenReader.announce(t('reliability.test.armed', { duration: formatter.formatDuration(60, 'words') }));
+    screenReader.announceText(
+      t('reliability.test.armed', { duration: formatter.formatDuration(60, 'words') }),
+    );
   };
   return (
     <>

@@ -64,7 +64,7 @@ export function VoiceSettings(): ReactElement {
   const voice = selectVoice(usableVoices, voiceId);
 
   const testVoice = async (): Promise<void> => {
-    voices.invalidate();
+    voices.invalidateList();
     await audio.testVoice();
     if (getVoiceProblem(voices.state.getState()) && headerRef.current) scrollToView?.(headerRef.current);
   };

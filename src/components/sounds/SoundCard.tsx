@@ -27,7 +27,7 @@ function RenameForm({ sound, onClose }: { sound: ListedSound; onClose(): void })
   const { t } = useLocalizer();
   const { nameField, submitForm } = useSoundNameForm(sound.name, async (name) => {
     await services.sounds.renameSound(sound.id, name);
-    screenReader.announce(t('status.saved', { name }));
+    screenReader.announceText(t('status.saved', { name }));
     onClose();
   });
   return (

@@ -40,7 +40,7 @@ export class AndroidClock implements Clock {
 
   /** Reads the time zone again and notifies the listeners. */
   reportChange(): void {
-    this.timeZone.refresh();
+    this.timeZone.clearCache();
     this.listeners.forEach((listener) => listener());
   }
 }

@@ -122,7 +122,7 @@ describe('subscribeToTaps', () => {
     const listener = jest.fn();
     device.notifier.subscribeToTaps(listener);
 
-    expoDevice.notifier.tapListeners.emit('evening');
+    expoDevice.notifier.tapListeners.emitEvent('evening');
 
     expect(listener.mock.calls).toEqual([['evening']]);
   });

@@ -57,7 +57,7 @@ export class JavaScriptClock implements Clock {
   }
 
   private refreshReadings(): void {
-    this.timeZone.refresh();
+    this.timeZone.clearCache();
     this.timeOrigin = getTimeOrigin();
   }
 

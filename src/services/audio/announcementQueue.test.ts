@@ -1,5 +1,6 @@
 import { buildManualSchedule } from '@test/builders';
-import { launchApp, listTimedAudio, listTimedSpeech, startManualRun, startManualRuns } from '@test/launchApp';
+import { listTimedAudio, listTimedSpeech } from '@test/audioLog';
+import { launchApp, startManualRun, startManualRuns } from '@test/launchApp';
 
 import type { Period } from '@/models/period';
 
@@ -20,7 +21,11 @@ it('plays runs that collide within 1 s in time order, without overlap', async ()
 it('continues after an item that rejects', async () => {
   const { clock, services, speaker } = await launchApp();
 
-  services.queue.enqueue({ kind: 'finish', dueAt: 0, play: () => Promise.reject(new Error('play failed')) });
+  services.queue.enqueueItem({
+    kind: 'finish',
+    dueAt: 0,
+    play: () => Promise.reject(new Error('play failed')),
+  });
   void services.audio.speakTime();
   await clock.advanceTime(0);
 
@@ -94,7 +99,7 @@ describe('during a recording', () => {
   /** Returns the audio after the first announcement, with the queue suspended for the first 55 s. */
   async function listAudioAfterRecording(period: Partial<Period>): Promise<string[]> {
     const { clock, device, services } = await startManualRun([{ frequencySec: 10, ...period }]);
-    const resumeQueue = services.queue.suspend(async () => undefined);
+    const resumeQueue = services.queue.suspendPlayback(async () => undefined);
     await clock.advanceTime(55_000);
     resumeQueue();
     await clock.advanceTime(4000);
@@ -111,7 +116,7 @@ describe('during a recording', () => {
 
   it('an alarm ends the recording before it rings', async () => {
     const { clock, device, services } = await startManualRun([{ durationSec: 60, finishEvent: 'alarm' }]);
-    services.queue.suspend(() => new Promise((resolve) => clock.startTimeout(resolve, 1000)));
+    services.queue.suspendPlayback(() => new Promise((resolve) => clock.startTimeout(resolve, 1000)));
 
     await clock.advanceTime(65_000);
 
@@ -129,7 +134,7 @@ describe('during a recording', () => {
     speaker.speechDurationMs = 1000;
     log.events = [];
 
-    const resumeQueue = services.queue.suspend(async () => undefined);
+    const resumeQueue = services.queue.suspendPlayback(async () => undefined);
     resumeQueue();
     await clock.advanceTime(8000);
 

@@ -23,14 +23,14 @@ export class AnnouncementQueue {
 
   constructor(private readonly dependencies: PlaybackDependencies) {}
 
-  enqueue(item: QueueItem): void {
+  enqueueItem(item: QueueItem): void {
     this.waiting.addItem(item)?.onSettled?.({ status: this.isRecordingOrRinging() ? 'dropped' : 'expired' });
     if (item.kind === 'alarm') this.interruptCurrent();
     this.startDraining();
   }
 
   /** Removes the matching items, whether waiting or playing. */
-  remove(predicate: (item: QueueItem) => boolean): void {
+  removeItems(predicate: (item: QueueItem) => boolean): void {
     const removedItems = this.waiting.removeItems(predicate);
     if (this.current && predicate(this.current.entry.item)) {
       removedItems.push(this.current.entry.item);
@@ -43,7 +43,7 @@ export class AnnouncementQueue {
    * Keeps the speaker silent for a recording, until the returned function is called. An alarm does not
    * wait: it calls `endRecording` and then rings.
    */
-  suspend(endRecording: () => Promise<void>): () => void {
+  suspendPlayback(endRecording: () => Promise<void>): () => void {
     this.endRecording = endRecording;
     this.interruptCurrent();
     return () => {
@@ -131,7 +131,7 @@ export class AnnouncementQueue {
       // An item that throws must not silence the items behind it.
       (): QueueOutcome => ({ status: 'failed' }),
     );
-    // `remove` or `interruptCurrent` has already settled or requeued an aborted item.
+    // `removeItems` or `interruptCurrent` has already settled or requeued an aborted item.
     if (controller.signal.aborted) return;
     this.current = null;
     item.onSettled?.(outcome);

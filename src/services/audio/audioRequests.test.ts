@@ -1,5 +1,6 @@
 import { buildManualSchedule, buildPeriod, buildSound } from '@test/builders';
-import { launchApp, listTimedAudio, startManualRun, startManualRuns } from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
+import { launchApp, startManualRun, startManualRuns } from '@test/launchApp';
 
 const sounds = [buildSound('Song', { durationMs: 180_000 })];
 
@@ -25,7 +26,7 @@ describe('tap-to-speak', () => {
 
   it('speaks while announcements are muted', async () => {
     const { clock, services, speaker } = await launchApp();
-    services.controls.mute(1_800_000);
+    services.controls.muteAnnouncements(1_800_000);
 
     void services.audio.speakTime();
     await clock.advanceTime(0);

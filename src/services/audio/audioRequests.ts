@@ -35,7 +35,7 @@ export class AudioRequests {
   async testVoice(): Promise<void> {
     const { stores, transcript } = this.dependencies;
     const getText = (): string | null =>
-      transcript.record(getPhraseBook(stores.settings.getValue().language).voiceSample);
+      transcript.storeText(getPhraseBook(stores.settings.getValue().language).voiceSample);
     await this.enqueueRequest('preview', (playback) => playback.speak(getText));
   }
 
@@ -70,7 +70,7 @@ export class AudioRequests {
   }
 
   stopPreview(): void {
-    this.dependencies.queue.remove((item) => item.kind === 'preview');
+    this.dependencies.queue.removeItems((item) => item.kind === 'preview');
   }
 
   private async previewAudio(play: (playback: Playback) => Promise<boolean>): Promise<boolean> {
@@ -100,15 +100,15 @@ export class AudioRequests {
 
   private speakText(getText: () => string | null): Promise<QueueOutcome> {
     return this.enqueueRequest('request', (playback) =>
-      playback.speak(() => this.dependencies.transcript.record(getText())),
+      playback.speak(() => this.dependencies.transcript.storeText(getText())),
     );
   }
 
   private enqueueRequest(kind: 'request' | 'preview', play: QueueItem['play']): Promise<QueueOutcome> {
     const { queue, device } = this.dependencies;
-    queue.remove(isUserRequest);
+    queue.removeItems(isUserRequest);
     return new Promise((resolve) =>
-      queue.enqueue({ kind, dueAt: device.clock.getNow(), play, onSettled: resolve }),
+      queue.enqueueItem({ kind, dueAt: device.clock.getNow(), play, onSettled: resolve }),
     );
   }
 }

@@ -1,6 +1,7 @@
 import { buildSound } from '@test/builders';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
-import { listTimedAudio, startManualRun } from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
+import { startManualRun } from '@test/launchApp';
 
 const sounds = [buildSound('Gong'), buildSound('Song', { durationMs: 40_000 })];
 const EVERY_10_SECONDS = { durationSec: 60, frequencySec: 10 };

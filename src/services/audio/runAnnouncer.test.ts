@@ -1,5 +1,6 @@
 import { buildManualSchedule } from '@test/builders';
-import { listSpeechTimestamps, listTimedSpeech, startManualRun, startManualRuns } from '@test/launchApp';
+import { listSpeechTimestamps, listTimedSpeech } from '@test/audioLog';
+import { startManualRun, startManualRuns } from '@test/launchApp';
 
 const WORK = { label: 'Work', durationSec: 20, frequencySec: 10, finishEvent: 'none' } as const;
 const REST = { ...WORK, label: 'Rest', durationSec: 10 };
@@ -25,7 +26,7 @@ describe('a label', () => {
 
   it('moves to the announcement that replaces a waiting first one', async () => {
     const { clock, services, speaker } = await startManualRun([REST, WORK]);
-    const resumeQueue = services.queue.suspend(async () => undefined);
+    const resumeQueue = services.queue.suspendPlayback(async () => undefined);
     await clock.advanceTime(20_000);
 
     resumeQueue();

@@ -21,18 +21,18 @@ export class RunAnnouncer {
   constructor(private readonly dependencies: AudioDependencies) {}
 
   /** `runningCount` includes the runs that these events have just ended. */
-  announce(events: readonly RunEvent[], runningCount: number): void {
+  announceEvents(events: readonly RunEvent[], runningCount: number): void {
     const { queue, stores, device } = this.dependencies;
     if (events.length === 0) return;
     if (device.clock.getNow() < (stores.runs.getValue().mutedUntil ?? 0)) {
       if (events.some((event) => event.type !== 'count')) this.vibrateIfEnabled('announcement');
       return;
     }
-    queue.remove(yieldsToDueEvents);
+    queue.removeItems(yieldsToDueEvents);
     for (const event of events) {
-      if (event.type === 'announcement') queue.enqueue(this.createAnnouncementItem(event));
-      else if (event.type === 'count') queue.enqueue(this.createCountItem(event));
-      else queue.enqueue(this.createFinishItem(event, runningCount > 1));
+      if (event.type === 'announcement') queue.enqueueItem(this.createAnnouncementItem(event));
+      else if (event.type === 'count') queue.enqueueItem(this.createCountItem(event));
+      else queue.enqueueItem(this.createFinishItem(event, runningCount > 1));
     }
   }
 
@@ -72,7 +72,7 @@ export class RunAnnouncer {
     }
     if (period.mode === 'record' && (await playback.playSound(period.recordId))) return;
     await playback.speak(() =>
-      this.dependencies.transcript.record(
+      this.dependencies.transcript.storeText(
         getAnnouncementText(event, this.getSpeechContext(event)),
         event.runId,
       ),
@@ -94,7 +94,7 @@ export class RunAnnouncer {
       play: async (playback) => {
         this.vibrateIfEnabled('finish');
         if (finishEvent === 'record' && (await playback.playSound(finishRecordId))) return;
-        await playback.speak(() => this.dependencies.transcript.record(getText(), event.runId));
+        await playback.speak(() => this.dependencies.transcript.storeText(getText(), event.runId));
       },
       onSettled: (outcome) => this.recordOutcome(event, outcome),
     };

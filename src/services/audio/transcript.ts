@@ -14,7 +14,7 @@ export class Transcript {
   constructor(private readonly stores: Stores) {}
 
   /** Returns `text`. The texts of ended runs are dropped. */
-  record(text: string | null, runId?: string): string | null {
+  storeText(text: string | null, runId?: string): string | null {
     if (text === null) return null;
     const previousTexts = this.state.getState().lastTextByRunId;
     const entries = this.stores.runs

@@ -1,5 +1,6 @@
 import { createVoice } from '@test/fakes/fakeAudio';
-import { listTimedAudio, startManualRun } from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
+import { startManualRun } from '@test/launchApp';
 
 import { listUsableVoices, matchesRegion, selectVoice } from './voices';
 

@@ -62,7 +62,7 @@ export class VoiceCatalog {
     private readonly getSettings: () => Settings,
   ) {}
 
-  async refresh(): Promise<void> {
+  async refreshList(): Promise<void> {
     const { speaker, clock } = this.device;
     const { engineId } = this.getSettings();
     const result = await waitForResult(() => speaker.getVoices(engineId), {
@@ -70,7 +70,7 @@ export class VoiceCatalog {
       timeoutMs: VOICE_LIST_TIMEOUT_MS,
     });
     const settings = this.getSettings();
-    if (settings.engineId !== engineId) return this.refresh();
+    if (settings.engineId !== engineId) return this.refreshList();
     if (result.status === 'completed') {
       this.state.setState({ usableVoices: listUsableVoices(result.value, settings.language) });
     } else this.reportFailure();
@@ -78,11 +78,11 @@ export class VoiceCatalog {
 
   /** Resolves to undefined if the language has no voice or the engine is unavailable. */
   async resolveVoice(): Promise<Voice | undefined> {
-    if (!this.state.getState().usableVoices?.length) await this.refresh();
+    if (!this.state.getState().usableVoices?.length) await this.refreshList();
     return selectVoice(this.state.getState().usableVoices ?? [], this.getSettings().voiceId);
   }
 
-  invalidate(): void {
+  invalidateList(): void {
     this.state.setState({ usableVoices: null });
   }
 

@@ -150,8 +150,8 @@ describe('exportBackup', () => {
     await services.backup.exportBackup();
     expect(device.files.listUris()).toEqual([EXPORT_URI]);
 
-    appProcess.kill();
-    await appProcess.launch();
+    appProcess.killProcess();
+    await appProcess.launchProcess();
 
     expect(device.files.listUris()).toEqual([]);
   });

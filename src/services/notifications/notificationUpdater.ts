@@ -24,12 +24,12 @@ export class NotificationUpdater {
   ) {}
 
   /** Makes the next update send everything: the time zone or a permission may have changed. */
-  invalidate(): void {
+  invalidateInputs(): void {
     this.statusInputs = [];
     this.reminderInputs = [];
   }
 
-  update(nextStarts: ReadonlyMap<string, number>): void {
+  sendChanges(nextStarts: ReadonlyMap<string, number>): void {
     // An announcement changes none of these fields, so it causes no notification work.
     const runPositions = this.stores.runs
       .getValue()

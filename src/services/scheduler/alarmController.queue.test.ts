@@ -1,5 +1,6 @@
 import { buildManualSchedule } from '@test/builders';
-import { listTimedAudio, pressNotificationAction, startManualRun, startManualRuns } from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
+import { pressNotificationAction, startManualRun, startManualRuns } from '@test/launchApp';
 
 import type { Period } from '@/models/period';
 
@@ -110,7 +111,7 @@ it('keeps vibrating when a muted announcement falls due', async () => {
   const { clock, device, services } = await startManualRun([ALARM_PERIOD, {}], {
     settings: { vibrate: true },
   });
-  services.controls.mute(1_800_000);
+  services.controls.muteAnnouncements(1_800_000);
 
   await clock.advanceTime(65_000);
 

@@ -1,11 +1,6 @@
 import { buildSound, parseBerlinTime } from '@test/builders';
-import {
-  type LaunchOptions,
-  listTimedAudio,
-  pressNotificationAction,
-  relaunchAt,
-  startManualRun,
-} from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
+import { type LaunchOptions, pressNotificationAction, relaunchAt, startManualRun } from '@test/launchApp';
 
 import type { Period } from '@/models/period';
 
@@ -145,7 +140,7 @@ describe('Snooze', () => {
     const { appProcess, clock, device } = await ringAlarm();
     await pressNotificationAction(device, 'snooze');
 
-    appProcess.kill();
+    appProcess.killProcess();
     await clock.advanceTime(300_000);
 
     expect(listTimedAudio(device).at(-1)).toBe('12:06:10 alarmStart');

@@ -36,7 +36,7 @@ export class AlarmController {
     alarms.publish(alarms.getValue().filter((alarm) => !predicate(alarm)));
   }
 
-  snooze(alarmId: string, now: number): void {
+  snoozeAlarm(alarmId: string, now: number): void {
     const { alarms } = this.dependencies.stores;
     alarms.publish(
       alarms
@@ -57,16 +57,22 @@ export class AlarmController {
     if (alarm === this.audibleAlarm) return;
     const { queue, device } = this.dependencies;
     this.audibleAlarm = alarm;
-    queue.remove((item) => item.kind === 'alarm');
+    queue.removeItems((item) => item.kind === 'alarm');
     if (!alarm) return device.vibrator.stop();
 
     device.vibrator.vibrate('alarm');
-    queue.remove((item) => yieldsToDueEvents(item) || (item.kind === 'value' && item.dueAt < alarm.dueAt));
-    queue.enqueue({ kind: 'alarm', dueAt: alarm.dueAt, play: (playback) => this.ring(alarm, playback) });
+    queue.removeItems(
+      (item) => yieldsToDueEvents(item) || (item.kind === 'value' && item.dueAt < alarm.dueAt),
+    );
+    queue.enqueueItem({
+      kind: 'alarm',
+      dueAt: alarm.dueAt,
+      play: (playback) => this.ringAlarm(alarm, playback),
+    });
   }
 
   /** Settles only when the item is removed, so that nothing else plays while the alarm is ringing. */
-  private async ring(alarm: Alarm, playback: Playback): Promise<void> {
+  private async ringAlarm(alarm: Alarm, playback: Playback): Promise<void> {
     if (!this.dependencies.device.audioSession.isCallActive()) await this.playAlarm(alarm, playback);
     await playback.waitForAbort();
   }
@@ -74,7 +80,7 @@ export class AlarmController {
   private async playAlarm(alarm: Alarm, playback: Playback): Promise<void> {
     const { device, stores, transcript } = this.dependencies;
     const speakPhrase = (): Promise<void> =>
-      playback.speak(() => transcript.record(getFinishText(alarm, stores.settings.getValue(), true)));
+      playback.speak(() => transcript.storeText(getFinishText(alarm, stores.settings.getValue(), true)));
     const startsWithPhrase = alarm.speaksPhrase || this.hasOtherActivity(alarm);
     const endAt = alarm.timeoutAt ?? 0;
 

@@ -1,11 +1,6 @@
 import { buildEveningSchedule, buildManualSchedule, parseBerlinTime } from '@test/builders';
-import {
-  launchApp,
-  listSpeechTimestamps,
-  listTimedSpeech,
-  pressNotificationAction,
-  relaunchAt,
-} from '@test/launchApp';
+import { listSpeechTimestamps, listTimedSpeech } from '@test/audioLog';
+import { launchApp, pressNotificationAction, relaunchAt } from '@test/launchApp';
 
 const EVENING = buildEveningSchedule();
 const TEA = buildManualSchedule('Tea', [{}]);

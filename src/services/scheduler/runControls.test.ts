@@ -1,11 +1,6 @@
 import { buildManualSchedule } from '@test/builders';
-import {
-  listSpeechTimestamps,
-  listTimedAudio,
-  listTimedSpeech,
-  startManualRun,
-  startManualRuns,
-} from '@test/launchApp';
+import { listSpeechTimestamps, listTimedAudio, listTimedSpeech } from '@test/audioLog';
+import { startManualRun, startManualRuns } from '@test/launchApp';
 
 const TWO_PERIODS = [
   { label: 'Boil', durationSec: 120 },
@@ -148,7 +143,7 @@ describe('mute', () => {
   it('silences a run, which continues, until the mute ends', async () => {
     const { clock, device, services } = await startManualRun([{ durationSec: 2400, frequencySec: 600 }]);
 
-    services.controls.mute(1_800_000);
+    services.controls.muteAnnouncements(1_800_000);
     await clock.advanceTime(1_800_000);
 
     expect(listTimedSpeech(device).slice(1)).toEqual(['12:30:00 10 minutes remaining']);
@@ -157,7 +152,7 @@ describe('mute', () => {
   it('lets an alarm ring', async () => {
     const { clock, device, services } = await startManualRun([{ durationSec: 120, finishEvent: 'alarm' }]);
 
-    services.controls.mute(1_800_000);
+    services.controls.muteAnnouncements(1_800_000);
     await clock.advanceTime(120_000);
 
     expect(listTimedAudio(device).slice(1)).toEqual(['12:02:00 alarmStart']);
@@ -165,10 +160,10 @@ describe('mute', () => {
 
   it('survives process death', async () => {
     const { appProcess, clock, services, speaker } = await startManualRun([{}]);
-    services.controls.mute(1_800_000);
+    services.controls.muteAnnouncements(1_800_000);
     await clock.advanceTime(0);
 
-    appProcess.kill();
+    appProcess.killProcess();
     await clock.advanceTime(300_000);
 
     expect(speaker.spokenTexts).toEqual(['10 minutes remaining']);
@@ -176,9 +171,9 @@ describe('mute', () => {
 
   it('can be ended early', async () => {
     const { clock, services, speaker } = await startManualRun([{}]);
-    services.controls.mute(1_800_000);
+    services.controls.muteAnnouncements(1_800_000);
 
-    services.controls.unmute();
+    services.controls.unmuteAnnouncements();
     await clock.advanceTime(60_000);
 
     expect(speaker.spokenTexts.at(-1)).toBe('9 minutes remaining');

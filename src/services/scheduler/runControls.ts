@@ -50,7 +50,7 @@ export class RunControls {
     this.applyToManual(scheduleId, (transaction, schedule) =>
       transaction.updateRun(schedule, (run) => {
         // A waiting value was derived from the previous period end.
-        this.dependencies.queue.remove((item) => item.runId === run.id && item.kind === 'value');
+        this.dependencies.queue.removeItems((item) => item.runId === run.id && item.kind === 'value');
         return extendPeriod(run, schedule, transaction.now);
       }),
     );
@@ -61,27 +61,27 @@ export class RunControls {
   }
 
   snoozeAlarm(alarmId: string): void {
-    this.scheduler.reconcileRuns(({ now }) => this.scheduler.alarms.snooze(alarmId, now));
+    this.scheduler.reconcileRuns(({ now }) => this.scheduler.alarms.snoozeAlarm(alarmId, now));
   }
 
   /** Silences announcements for `durationMs`. Runs continue and alarms still ring. */
-  mute(durationMs: number): void {
+  muteAnnouncements(durationMs: number): void {
     const { stores, device, queue } = this.dependencies;
     stores.runs.publish({ ...stores.runs.getValue(), mutedUntil: device.clock.getNow() + durationMs });
-    queue.remove((item) => item.runId !== undefined);
+    queue.removeItems((item) => item.runId !== undefined);
   }
 
-  unmute(): void {
+  unmuteAnnouncements(): void {
     const { runs } = this.dependencies.stores;
     runs.publish({ ...runs.getValue(), mutedUntil: null });
   }
 
   startTimingTest(): void {
-    this.scheduler.reconcileRuns(({ now }) => this.scheduler.timingTest.arm(now));
+    this.scheduler.reconcileRuns(({ now }) => this.scheduler.timingTest.armTest(now));
   }
 
   cancelTimingTest(): void {
-    this.scheduler.reconcileRuns(() => this.scheduler.timingTest.cancel());
+    this.scheduler.reconcileRuns(() => this.scheduler.timingTest.cancelTest());
   }
 
   handleNotificationAction(actionId: NotificationActionId): void {

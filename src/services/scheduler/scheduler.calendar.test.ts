@@ -1,5 +1,6 @@
 import { buildEveningSchedule, buildPlannedSchedule, EVERY_WEEKDAY, parseBerlinTime } from '@test/builders';
-import { launchApp, listSpeechTimestamps, listTimedSpeech, relaunchAt } from '@test/launchApp';
+import { listSpeechTimestamps, listTimedSpeech } from '@test/audioLog';
+import { launchApp, relaunchAt } from '@test/launchApp';
 
 import type { Period } from '@/models/period';
 import { DAY_MS } from '@/scheduling/localTime';

@@ -1,12 +1,6 @@
 import { buildEveningSchedule, parseBerlinTime } from '@test/builders';
-import {
-  launchApp,
-  listSpeechTimestamps,
-  listTimedAudio,
-  listTimedSpeech,
-  pressNotificationAction,
-  startManualRun,
-} from '@test/launchApp';
+import { listSpeechTimestamps, listTimedAudio, listTimedSpeech } from '@test/audioLog';
+import { launchApp, pressNotificationAction, startManualRun } from '@test/launchApp';
 
 const HOUR_MS = 3_600_000;
 
@@ -141,7 +135,7 @@ describe('a manual run on Android after the user sets the clock', () => {
   it('keeps its remaining time if the process was dead', async () => {
     const { appProcess, clock, device } = await startManualRun([{ durationSec: 120 }]);
     await clock.advanceTime(30_000);
-    appProcess.kill();
+    appProcess.killProcess();
 
     clock.setTime(parseBerlinTime('14:00'));
     await clock.advanceTime(HOUR_MS);

@@ -1,5 +1,6 @@
 import { buildEveningSchedule, buildPlannedSchedule, EVERY_WEEKDAY, parseBerlinTime } from '@test/builders';
-import { launchApp, listTimedSpeech, relaunchAt, startManualRun } from '@test/launchApp';
+import { listTimedSpeech } from '@test/audioLog';
+import { launchApp, relaunchAt, startManualRun } from '@test/launchApp';
 
 describe('a launch inside a planned span', () => {
   it('speaks one current value and continues on the timetable', async () => {
@@ -89,7 +90,7 @@ describe('process death', () => {
   it('does not prevent a planned start', async () => {
     const { appProcess, clock, device } = await launchApp({ schedules: [buildEveningSchedule()] });
 
-    appProcess.kill();
+    appProcess.killProcess();
     await clock.advanceTo(parseBerlinTime('15:00'));
 
     expect(listTimedSpeech(device)).toEqual(['15:00:00 120 minutes remaining']);
@@ -99,7 +100,7 @@ describe('process death', () => {
     const { appProcess, clock, device } = await startManualRun([{ durationSec: 120 }]);
     await clock.advanceTime(30_000);
 
-    appProcess.kill();
+    appProcess.killProcess();
     await clock.advanceTime(120_000);
 
     expect(listTimedSpeech(device).slice(1)).toEqual([
@@ -125,7 +126,7 @@ describe('a reboot', () => {
     clock.bootCount = 2;
     clock.setTime(parseBerlinTime('12:04'));
 
-    await appProcess.launch();
+    await appProcess.launchProcess();
     await clock.advanceTime(600_000);
 
     expect(listTimedSpeech(device).at(-1)).toBe('12:10:00 Tea finished');

@@ -6,7 +6,8 @@ import {
   parseBerlinTime,
 } from '@test/builders';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
-import { launchApp, listSpeechTimestamps, listTimedSpeech, startManualRun } from '@test/launchApp';
+import { listSpeechTimestamps, listTimedSpeech } from '@test/audioLog';
+import { launchApp, startManualRun } from '@test/launchApp';
 
 import { DAY_MS } from '@/scheduling/localTime';
 

@@ -57,12 +57,12 @@ export class Scheduler {
         this.reconcileSchedules(transaction);
       }
       if (stores.database.isFullyRead()) transaction.removeOrphans(stores.schedules.getValue());
-      this.commit(transaction, bootReference);
+      this.commitTransaction(transaction, bootReference);
       this.timingTest.reconcileTest(now);
       this.storageRetry.reconcileRetry(now);
       this.publishNextStarts();
       retireEndedSchedules(stores, transaction.runs, this.nextStarts.getState());
-      this.notifications.update(this.nextStarts.getState());
+      this.notifications.sendChanges(this.nextStarts.getState());
     } finally {
       // Each wake-up arms the next one, so an error above must not skip this.
       device.wakeUpTimer.arm(this.getNextWakeUpAt(now));
@@ -71,9 +71,9 @@ export class Scheduler {
   }
 
   /** Reconciles without cached local times, as needed after the clock or the time zone may have changed. */
-  refresh(): void {
+  refreshLocalTimes(): void {
     this.nextStartCache = new WeakMap();
-    this.notifications.invalidate();
+    this.notifications.invalidateInputs();
     this.reconcileRuns();
   }
 
@@ -82,8 +82,8 @@ export class Scheduler {
     const { device, stores } = this.dependencies;
     const releaseWakeLock = device.wakeLock.acquire();
     try {
-      await stores.retry();
-      this.refresh();
+      await stores.retryFailures();
+      this.refreshLocalTimes();
     } finally {
       releaseWakeLock();
     }
@@ -100,7 +100,7 @@ export class Scheduler {
     if (adjustedState === state) return;
     this.nextStartCache = new WeakMap();
     this.alarms.applyClockShift(shiftMs);
-    queue.remove((item) => item.kind === 'value');
+    queue.removeItems((item) => item.kind === 'value');
   }
 
   private beginTransaction(now: number): RunTransaction {
@@ -119,7 +119,7 @@ export class Scheduler {
     }
   }
 
-  private commit(transaction: RunTransaction, bootReference: BootReference | null): void {
+  private commitTransaction(transaction: RunTransaction, bootReference: BootReference | null): void {
     const { device, stores, queue } = this.dependencies;
     const { now, events, silencedRunIds } = transaction;
     const runs = [...transaction.runs.values()];
@@ -134,7 +134,7 @@ export class Scheduler {
     }
     // The queue counts an outcome of an ended run on its history entry, which must exist by then.
     this.addToHistory(transaction.historyEntries);
-    for (const runId of silencedRunIds) queue.remove((item) => item.runId === runId);
+    for (const runId of silencedRunIds) queue.removeItems((item) => item.runId === runId);
 
     const runningCount = new Set([
       ...runs.filter((run) => run.state === 'running').map((run) => run.scheduleId),
@@ -144,7 +144,7 @@ export class Scheduler {
       ...this.alarms.reconcileAlarms(events.filter(isAlarmEvent), runningCount, now),
       ...transaction.missedAlarmEvents.map((event) => createAlarm(device.createId(), event, false)),
     ];
-    this.announcer.announce(
+    this.announcer.announceEvents(
       events.filter((event) => !isAlarmEvent(event)),
       runningCount,
     );

@@ -1,5 +1,6 @@
 import { parseBerlinTime } from '@test/builders';
-import { launchApp, type LaunchOptions, listTimedSpeech, relaunchAt } from '@test/launchApp';
+import { listTimedSpeech } from '@test/audioLog';
+import { launchApp, type LaunchOptions, relaunchAt } from '@test/launchApp';
 
 async function startTimingTest(prepareDevice?: LaunchOptions['prepareDevice']) {
   const app = await launchApp({ prepareDevice });
@@ -11,7 +12,7 @@ async function startTimingTest(prepareDevice?: LaunchOptions['prepareDevice']) {
 it('speaks one minute later, also from a dead process', async () => {
   const { appProcess, clock, device } = await startTimingTest();
 
-  appProcess.kill();
+  appProcess.killProcess();
   await clock.advanceTime(120_000);
 
   expect(listTimedSpeech(device)).toEqual(['12:01:00 This is the test announcement with the screen off.']);

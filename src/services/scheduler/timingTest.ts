@@ -14,12 +14,12 @@ export class TimingTestController {
 
   constructor(private readonly dependencies: AudioDependencies) {}
 
-  arm(now: number): void {
-    this.publish({ dueAt: now + MINUTE_MS, status: 'armed', delayMs: null });
+  armTest(now: number): void {
+    this.publishTest({ dueAt: now + MINUTE_MS, status: 'armed', delayMs: null });
   }
 
-  cancel(): void {
-    this.publish(null);
+  cancelTest(): void {
+    this.publishTest(null);
   }
 
   getDeadline(): number | null {
@@ -31,12 +31,14 @@ export class TimingTestController {
     const { stores, queue } = this.dependencies;
     const test = stores.runs.getValue().timingTest;
     // A process that died with the test in its queue never spoke it.
-    if (test?.status === 'enqueued' && !this.isEnqueued) return this.publish({ ...test, status: 'failed' });
+    if (test?.status === 'enqueued' && !this.isEnqueued) {
+      return this.publishTest({ ...test, status: 'failed' });
+    }
     if (test?.status !== 'armed' || test.dueAt > now) return;
 
     this.isEnqueued = true;
-    this.publish({ ...test, status: 'enqueued' });
-    queue.enqueue({
+    this.publishTest({ ...test, status: 'enqueued' });
+    queue.enqueueItem({
       kind: 'finish',
       dueAt: test.dueAt,
       expiresAt: test.dueAt + MAX_TEST_DELAY_MS,
@@ -50,11 +52,11 @@ export class TimingTestController {
     const test = this.dependencies.stores.runs.getValue().timingTest;
     if (test?.status !== 'enqueued') return;
     if (outcome.status === 'played') {
-      this.publish({ ...test, status: 'spoken', delayMs: outcome.startedAt - test.dueAt });
-    } else this.publish({ ...test, status: 'failed' });
+      this.publishTest({ ...test, status: 'spoken', delayMs: outcome.startedAt - test.dueAt });
+    } else this.publishTest({ ...test, status: 'failed' });
   }
 
-  private publish(timingTest: TimingTest | null): void {
+  private publishTest(timingTest: TimingTest | null): void {
     const { runs } = this.dependencies.stores;
     runs.publish({ ...runs.getValue(), timingTest });
   }

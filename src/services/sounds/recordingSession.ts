@@ -104,7 +104,7 @@ export class RecordingSession {
   private async startCapture(): Promise<void> {
     const { clock, lifecycle } = this.device;
     this.captureCleanups = [
-      this.queue.suspend(() => this.stop()),
+      this.queue.suspendPlayback(() => this.stop()),
       lifecycle.subscribe((isForeground) => {
         if (!isForeground) void this.stop();
       }),

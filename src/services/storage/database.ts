@@ -72,14 +72,14 @@ export class Database {
   }
 
   write(entries: [key: string, data: unknown][]): Promise<void> {
-    return this.mutate(
+    return this.runMutation(
       entries.map(([key]) => key),
-      () => this.device.storage.multiSet(entries.map(([key, data]) => [key, this.serialize(data)])),
+      () => this.device.storage.multiSet(entries.map(([key, data]) => [key, this.serializeData(data)])),
     );
   }
 
   remove(keys: string[]): Promise<void> {
-    return this.mutate(keys, () => this.device.storage.multiRemove(keys));
+    return this.runMutation(keys, () => this.device.storage.multiRemove(keys));
   }
 
   isProtected(key: string): boolean {
@@ -103,7 +103,7 @@ export class Database {
   /** Deletes the values that could not be read. Call it only after the user has confirmed. */
   async resetUnreadableKeys(): Promise<void> {
     const { unreadableKeys } = this.status.getState();
-    await this.mutate([], () => this.device.storage.multiRemove(unreadableKeys));
+    await this.runMutation([], () => this.device.storage.multiRemove(unreadableKeys));
     // A failed listing hides schedules that still exist, so only a successful listing clears it.
     this.status.setState({ unreadableKeys: unreadableKeys.filter((key) => key === KEY_LISTING) });
   }
@@ -126,15 +126,15 @@ export class Database {
   /** If the copy fails, this rejects before `key` is changed, and the key counts as unreadable. */
   private async moveToRecoveryKey(key: string, text: string, validPart: unknown): Promise<void> {
     const { storage, clock } = this.device;
-    await this.mutate([], async () => {
+    await this.runMutation([], async () => {
       await storage.multiSet([[`recovery:${key}:${clock.getNow()}`, text]]);
       if (validPart === undefined) await storage.multiRemove([key]);
-      else await storage.multiSet([[key, this.serialize(validPart)]]);
+      else await storage.multiSet([[key, this.serializeData(validPart)]]);
     });
     this.status.setState({ hasCorruptData: true });
   }
 
-  private async mutate(keys: string[], operation: () => Promise<void>): Promise<void> {
+  private async runMutation(keys: string[], operation: () => Promise<void>): Promise<void> {
     if (keys.some((key) => this.isProtected(key))) throw new LocalizedError('errors.storageProtected');
     const releaseWakeLock = this.device.wakeLock.acquire();
     try {
@@ -146,7 +146,7 @@ export class Database {
     }
   }
 
-  private serialize(data: unknown): string {
+  private serializeData(data: unknown): string {
     return JSON.stringify({ version: STORAGE_FORMAT_VERSION, data });
   }
 

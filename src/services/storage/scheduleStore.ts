@@ -60,7 +60,7 @@ export class ScheduleStore {
         .map((key) => key.slice(SCHEDULE_KEY_PREFIX.length))
         .filter((scheduleId) => !this.findSchedule(scheduleId));
       const schedules = await Promise.all(scheduleIds.map((scheduleId) => this.readSchedule(scheduleId)));
-      this.upsert(schedules.filter((schedule) => schedule !== undefined));
+      this.upsertSchedules(schedules.filter((schedule) => schedule !== undefined));
     });
   }
 
@@ -73,13 +73,13 @@ export class ScheduleStore {
       const changes = getChanges(this.getValue());
       if (changes.length === 0) return;
       await this.database.write(changes.flatMap(toEntries));
-      this.upsert(changes);
+      this.upsertSchedules(changes);
     });
   }
 
   /** Adds `schedule` at once and keeps it in memory even if the returned write rejects. */
   publish(schedule: Schedule): Promise<void> {
-    this.upsert([schedule]);
+    this.upsertSchedules([schedule]);
     return this.database.write(toEntries(schedule));
   }
 
@@ -108,7 +108,7 @@ export class ScheduleStore {
     });
   }
 
-  private upsert(changes: Schedule[]): void {
+  private upsertSchedules(changes: Schedule[]): void {
     const schedulesById = new Map(
       [...this.getValue(), ...changes].map((schedule) => [schedule.id, schedule]),
     );

@@ -52,17 +52,17 @@ export class StoredValue<Value> {
   /** For the scheduler: the value changes at once, so that a failed write never stops speech. */
   publish(value: Value): void {
     this.state.setState(value, true);
-    void this.flush();
+    void this.flushValue();
   }
 
   /** Repeats a failed read or write. */
-  async retry(): Promise<void> {
+  async retryFailures(): Promise<void> {
     if (this.database.isProtected(this.options.key)) await this.load();
-    if (this.hasUnsavedChanges.getState()) await this.flush();
+    if (this.hasUnsavedChanges.getState()) await this.flushValue();
   }
 
   /** Calls that arrive before the write begins share it. */
-  private flush(): Promise<void> {
+  private flushValue(): Promise<void> {
     this.pendingFlush ??= this.mutex.runExclusive(async () => {
       this.pendingFlush = null;
       try {

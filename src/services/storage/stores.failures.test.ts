@@ -1,6 +1,7 @@
 import { buildEveningSchedule, parseBerlinTime } from '@test/builders';
 import { launchWithFixture, STORAGE_FIXTURE } from '@test/fixtures/storageFixture';
-import { launchApp, listTimedSpeech, relaunchAt, startManualRun } from '@test/launchApp';
+import { listTimedSpeech } from '@test/audioLog';
+import { launchApp, relaunchAt, startManualRun } from '@test/launchApp';
 
 const EVENING = buildEveningSchedule();
 

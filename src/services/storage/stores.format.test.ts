@@ -1,7 +1,7 @@
 import { parseBerlinTime } from '@test/builders';
 import { FakeDevice } from '@test/fakes/fakeDevice';
 import { launchWithFixture, STORAGE_FIXTURE, writeStorageFixture } from '@test/fixtures/storageFixture';
-import { listTimedAudio } from '@test/launchApp';
+import { listTimedAudio } from '@test/audioLog';
 
 import type { StoredValue } from './storedValue';
 import { Stores } from './stores';

@@ -86,14 +86,14 @@ export class Stores {
   }
 
   /** Repeats the reads and background writes that failed. */
-  retry(): Promise<void> {
+  retryFailures(): Promise<void> {
     return this.retryMutex.runExclusive(async () => {
       await this.schedules.load();
-      await Promise.all(this.listStoredValues().map((value) => value.retry()));
+      await Promise.all(this.listStoredValues().map((value) => value.retryFailures()));
     });
   }
 
-  private listStoredValues(): Pick<StoredValue<unknown>, 'load' | 'retry'>[] {
+  private listStoredValues(): Pick<StoredValue<unknown>, 'load' | 'retryFailures'>[] {
     return [this.settings, this.sounds, this.runs, this.alarms, this.history, this.prompts];
   }
 }
