@@ -5,6 +5,7 @@ import type { LaunchOptions } from '@test/launchApp';
 import {
   applyChange,
   openManualTab,
+  pressButtons,
   pressControl,
   pressControlTwice,
   renderApp,

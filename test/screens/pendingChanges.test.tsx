@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEveningSchedule } from '@test/builders';
 import { getControl, pressButtons, pressControl, renderApp, selectOption } from '@test/renderApp';
 
@@ -47,12 +47,21 @@ describe('while a write is pending', () => {
     expect(services.stores.settings.getValue().rate).toBe(1.2);
   });
 
+  it('a card loses its highlight once its editor is open', async () => {
+    await renderWithSlowStorage();
+    await pressControl('Evening', 'switch');
+
+    await pressButtons('Evening', 'Back');
+
+    expect(screen.queryByTestId('opening-highlight')).toBeNull();
+  });
+
   it('Save is busy', async () => {
     await renderWithSlowStorage();
 
     await pressButtons('Evening', 'Save');
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+    expect(getControl('Save')).toBeBusy();
   });
 });
 
@@ -63,4 +72,12 @@ it('reverts the switch of a card when the write fails', async () => {
   await pressControl('Evening', 'switch');
 
   expect(getControl('Evening', 'switch')).toBeChecked();
+});
+
+it('highlights a card before its editor renders', async () => {
+  await renderApp({ schedules: [buildEveningSchedule()] });
+
+  fireEvent.press(getControl('Evening'));
+
+  expect(screen.getByTestId('opening-highlight')).toBeVisible();
 });

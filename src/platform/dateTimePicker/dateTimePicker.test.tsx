@@ -4,6 +4,7 @@ import { FakeDevice } from '@test/fakes/fakeDevice';
 import { PaperProvider } from 'react-native-paper';
 
 import { AppContext, createAppContext } from '@/contexts/appContext';
+import { LayoutProvider } from '@/contexts/LayoutProvider';
 import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { createAppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/device';
@@ -88,9 +89,11 @@ describe('iOS', () => {
     render(
       <AppContext value={context}>
         <LocalizerProvider>
-          <PaperProvider>
-            <IosDateTimePicker {...PROPS} />
-          </PaperProvider>
+          <LayoutProvider>
+            <PaperProvider>
+              <IosDateTimePicker {...PROPS} />
+            </PaperProvider>
+          </LayoutProvider>
         </LocalizerProvider>
       </AppContext>,
     );
