@@ -30,7 +30,7 @@ export interface TouchableProps extends AccessibilityProps {
   label: string;
   role?: Role;
   onPress(): void;
-  /** Highlights the control from its activation, by touch or otherwise, until the screen has rendered. */
+  /** Highlights the control from its activation, by touch or otherwise, until its screen or dialog has rendered. */
   opensScreen?: boolean;
   disabled?: boolean;
   tabIndex?: 0 | -1;

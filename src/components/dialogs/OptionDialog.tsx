@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { usePalette } from '@/theme/theme';
 
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { RowContent, rowStyles } from '../lists/ListRow';
 import { Dialog, DialogActions, DialogContent } from './Dialog';
+
+/** The rows that can be visible when the dialog opens. A list of sounds has over 100. */
+const INITIAL_ROW_COUNT = 16;
 
 export interface Option<Value> {
   value: Value;
@@ -27,45 +31,57 @@ export function getSelectedLabel<Value>({ options, value }: OptionProps<Value>):
   return options.find((option) => option.value === value)?.label ?? '';
 }
 
-export function OptionDialog<Value>({
-  label,
+interface OptionDialogProps<Value> extends OptionProps<Value> {
+  onClose(): void;
+  /** Shown above the options. */
+  children?: ReactNode;
+}
+
+function OptionList<Value>({
   options,
   value,
   onChange,
   onClose,
   children,
-}: OptionProps<Value> & { onClose(): void; children?: ReactNode }): ReactElement {
+}: OptionDialogProps<Value>): ReactElement {
   const palette = usePalette();
+  const rowLimit = useRowLimit(INITIAL_ROW_COUNT);
   return (
-    <Dialog title={label} onClose={onClose}>
-      <DialogContent hasRows>
-        {children}
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              label={option.label}
-              accessibilityLanguage={option.language}
-              aria-checked={isSelected}
-              onPress={() => {
-                onClose();
-                onChange(option.value);
-              }}
-              style={[rowStyles.row, styles.option, isSelected && { backgroundColor: palette.activeSurface }]}
-            >
-              <Icon
-                name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                color={isSelected ? palette.primary : palette.outline}
-              />
-              <RowContent title={option.label} />
-              {option.trailing}
-            </Touchable>
-          );
-        })}
-      </DialogContent>
-      <DialogActions onCancel={onClose} />
+    <DialogContent hasRows>
+      {children}
+      {options.slice(0, rowLimit).map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            accessibilityLanguage={option.language}
+            aria-checked={isSelected}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+            style={[rowStyles.row, styles.option, isSelected && { backgroundColor: palette.activeSurface }]}
+          >
+            <Icon
+              name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+              color={isSelected ? palette.primary : palette.outline}
+            />
+            <RowContent title={option.label} />
+            {option.trailing}
+          </Touchable>
+        );
+      })}
+    </DialogContent>
+  );
+}
+
+export function OptionDialog<Value>(props: OptionDialogProps<Value>): ReactElement {
+  return (
+    <Dialog title={props.label} onClose={props.onClose}>
+      <OptionList {...props} />
+      <DialogActions onCancel={props.onClose} />
     </Dialog>
   );
 }

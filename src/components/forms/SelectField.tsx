@@ -45,6 +45,7 @@ export function SelectField({
           viewRef={viewRef}
           label={joinDetails([label, valueText, detail], 'words')}
           accessibilityHint={error}
+          opensScreen
           onPress={() => setIsOpen(true)}
           style={styles.field}
         >

@@ -1,10 +1,11 @@
-import { type ReactElement, startTransition, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/contexts/appContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { MAX_PERIOD_COUNT } from '@/models/limits';
 import { createDefaultPeriod, type Period } from '@/models/period';
 import { getTotalDurationSec, type Schedule } from '@/models/schedule';
@@ -19,7 +20,7 @@ import { SectionHeading } from '../layouts/Heading';
 import { PeriodTimeline } from '../run/PeriodTimeline';
 import { PeriodRow } from './PeriodRow';
 
-/** The rows that can be visible when the editor opens. The others follow in a background render. */
+/** The rows that can be visible when the editor opens. */
 const INITIAL_ROW_COUNT = 6;
 
 interface PeriodsFieldProps {
@@ -34,8 +35,7 @@ export function PeriodsField({ form: { control, getValues }, source }: PeriodsFi
   const roundCount = useWatch({ control, name: 'roundCount' });
   const { t, formatter } = useLocalizer();
   const addButtonRef = useFieldFocus<View>(focusRef);
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  useEffect(() => startTransition(() => setRowCount(MAX_PERIOD_COUNT)), []);
+  const rowLimit = useRowLimit(INITIAL_ROW_COUNT);
   const isFull = periods.length >= MAX_PERIOD_COUNT;
 
   const updatePeriods = useCallback(
@@ -67,7 +67,7 @@ export function PeriodsField({ form: { control, getValues }, source }: PeriodsFi
         </View>
       </View>
       <PeriodTimeline periods={periods} />
-      {periods.slice(0, rowCount).map((period, index) => (
+      {periods.slice(0, rowLimit).map((period, index) => (
         <PeriodRow
           key={period.id}
           {...period}
