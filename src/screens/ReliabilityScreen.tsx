@@ -11,6 +11,7 @@ import { useServices } from '@/contexts/appContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { type DescribedCheck, useReliabilityReport, useResolveCheck } from '@/hooks/useReliability';
 import { joinDetails } from '@/i18n/formatter';
+import { GUTTER } from '@/theme/theme';
 
 const STATUS_ICONS = {
   ok: 'check-circle-outline',
@@ -74,5 +75,5 @@ export function ReliabilityScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  problemAction: { alignItems: 'flex-end', paddingHorizontal: 12, paddingBottom: 12 },
+  problemAction: { alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingBottom: 12 },
 });

@@ -48,7 +48,12 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
             {isShort && <RunDetails {...activeRun} />}
           </>
         ) : (
-          <EmptyState icon="flag-checkered" title={t('run.endedTitle')} message={t('run.endedMessage')}>
+          <EmptyState
+            fillsScreen
+            icon="flag-checkered"
+            title={t('run.endedTitle')}
+            message={t('run.endedMessage')}
+          >
             <Button label={t('actions.close')} onPress={goBack} />
           </EmptyState>
         )}

@@ -25,8 +25,8 @@ async function openBackupOnFreshInstall(bytes: Uint8Array) {
 it('shows what a backup contains', async () => {
   await openBackupOnFreshInstall(await exportBackup());
 
-  expect(screen.getByText('Schedules: 1, of which new: 1')).toBeVisible();
-  expect(screen.getByText('Sounds: 1, of which new: 1')).toBeVisible();
+  expect(screen.getByText('Schedules: 1 (1 new)')).toBeVisible();
+  expect(screen.getByText('Sounds: 1 (1 new)')).toBeVisible();
 });
 
 it('arms a restored schedule, which plays its recording', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { GUTTER } from '@/theme/theme';
 
 import { RowContent, rowStyles } from '../lists/ListRow';
 import { IconButton } from './Button';
@@ -81,5 +82,5 @@ export function Stepper({
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   value: { flexGrow: 1, maxWidth: '100%', paddingRight: 0 },
-  buttons: { flexDirection: 'row', gap: 8, paddingVertical: 8, paddingRight: 12 },
+  buttons: { flexDirection: 'row', gap: 8, paddingVertical: 8, paddingRight: GUTTER },
 });

@@ -133,8 +133,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
+    paddingHorizontal: 20,
+    paddingTop: 12,
+    paddingBottom: GUTTER,
   },
   confirm: { minWidth: 96 },
 });

@@ -130,7 +130,7 @@ export const cardStyles = StyleSheet.create({
     paddingVertical: 4,
     paddingRight: 8,
   },
-  runControl: { justifyContent: 'center' },
+  runControl: { justifyContent: 'flex-end', paddingTop: 0, paddingBottom: 10 },
 });
 
 const styles = StyleSheet.create({

@@ -102,7 +102,7 @@ export function PlannedCard({ schedule }: { schedule: Schedule }): ReactElement 
     <Card isActive={run !== undefined}>
       <View style={cardStyles.row}>
         <CardSummary
-          numeral={{ digits, suffix: dayPeriod, caption: describeState('short'), minWidth: 72 }}
+          numeral={{ digits, suffix: dayPeriod, caption: describeState('short'), minWidth: 76 }}
           title={name}
           description={describeSchedule('short')}
           detailLabels={[

@@ -67,7 +67,12 @@ export const HistoryList = memo(function HistoryList({ entries }: { entries: His
         entries.length > 0 ? (
           <OnTimeCard entries={entries} today={today} />
         ) : (
-          <EmptyState icon="history" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
+          <EmptyState
+            fillsScreen
+            icon="history"
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+          />
         )
       }
     />
