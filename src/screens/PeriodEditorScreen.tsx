@@ -35,11 +35,11 @@ function PeriodForm({ route, navigation }: StackScreenProps<'PeriodEditor'>): Re
 }
 
 export function PeriodEditorScreen(props: StackScreenProps<'PeriodEditor'>): ReactElement {
-  const { periodIndex, periodCount } = props.route.params.draft;
+  const { period, periodIndex, periodCount } = props.route.params.draft;
   const { t } = useLocalizer();
   return (
     <Screen title={t('run.periodOf', { number: periodIndex + 1, total: periodCount })} leading="back">
-      <PeriodForm {...props} />
+      <PeriodForm key={period.id} {...props} />
     </Screen>
   );
 }

@@ -40,15 +40,6 @@ function ScheduleForm({ source, editedPeriod }: StackParamList['ScheduleEditor']
     }
   }, [editedPeriod, getValues, setValue]);
 
-  const closeEditor = (): void => {
-    releaseGuard();
-    goBack();
-  };
-
-  const isDeleted = useSchedule(initialDraft.id) === undefined && source.type === 'saved';
-  useEffect(() => {
-    if (isDeleted) closeEditor();
-  });
   const confirmRestart = async (schedule: Schedule): Promise<boolean> => {
     const hasRun = services.stores.runs.getValue().runs.some((run) => run.scheduleId === schedule.id);
     if (schedule.kind === 'planned' || !hasRun || !hasTimetableChanged(initialDraft, schedule)) return true;
@@ -61,7 +52,8 @@ function ScheduleForm({ source, editedPeriod }: StackParamList['ScheduleEditor']
   const handleSave = createSubmitHandler(async (schedule) => {
     if (!(await confirmRestart(schedule))) return;
     await services.schedules.saveSchedule(schedule);
-    closeEditor();
+    releaseGuard();
+    goBack();
     const warnings = listOverlapWarnings(schedule, services);
     if (warnings.length > 0) overlays.showMessage(warnings.join('\n'), 'warning');
     else overlays.showMessage(t('status.saved', { name: schedule.name }));
@@ -82,33 +74,39 @@ function ScheduleForm({ source, editedPeriod }: StackParamList['ScheduleEditor']
   );
 }
 
-function DeleteAction({ scheduleId }: { scheduleId: string }): ReactElement | undefined {
+export function ScheduleEditorScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ScheduleEditor'>): ReactElement {
+  const { source } = route.params;
   const { t } = useLocalizer();
   const { deleteSchedule } = useScheduleActions();
-  const schedule = useSchedule(scheduleId);
-  return (
-    schedule && (
-      <AppBarAction
-        icon="trash-can-outline"
-        label={t('scheduleEditor.delete')}
-        onPress={() => deleteSchedule(schedule)}
-      />
-    )
-  );
-}
+  const sourceId = 'scheduleId' in source ? source.scheduleId : null;
+  const sourceSchedule = useSchedule(sourceId);
 
-export function ScheduleEditorScreen({
-  route: { params },
-}: StackScreenProps<'ScheduleEditor'>): ReactElement {
-  const { source } = params;
-  const { t } = useLocalizer();
+  // The deletion can also be one that was still being written when the card was tapped.
+  const isDeleted = sourceId !== null && !sourceSchedule;
+  useEffect(() => {
+    if (isDeleted) navigation.popToTop();
+  }, [isDeleted, navigation]);
+
   return (
     <Screen
       title={t(source.type === 'saved' ? 'scheduleEditor.editTitle' : 'home.newSchedule')}
       leading="back"
-      actions={source.type === 'saved' && <DeleteAction scheduleId={source.scheduleId} />}
+      actions={
+        source.type === 'saved' &&
+        sourceSchedule && (
+          <AppBarAction
+            icon="trash-can-outline"
+            label={t('scheduleEditor.delete')}
+            onPress={() => deleteSchedule(sourceSchedule)}
+          />
+        )
+      }
     >
-      <ScheduleForm {...params} />
+      {/* A tap on a second card during the transition replaces the route's parameters. */}
+      {!isDeleted && <ScheduleForm key={sourceId} {...route.params} />}
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ function ReliabilityRow(): ReactElement {
       icon={problems.length > 0 ? 'shield-alert-outline' : 'shield-check-outline'}
       title={t('reliability.title')}
       description={summary}
+      opensScreen
       onPress={() => navigation.navigate('Reliability')}
     />
   );

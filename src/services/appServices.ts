@@ -47,11 +47,11 @@ function subscribeToChanges({
     onDue: () => scheduler.reconcileRuns(),
     onImminent: () => void voices.refreshList(),
   });
-  device.clock.subscribeToChanges(() => scheduler.refreshLocalTimes());
+  device.clock.subscribeToChanges(() => scheduler.reconcileWithoutCaches());
   device.lifecycle.subscribe((isForeground) => {
     if (!isForeground) return;
     localization.refreshOptions();
-    scheduler.refreshLocalTimes();
+    scheduler.reconcileWithoutCaches();
     void reliability.refreshChecks();
   });
   stores.settings.state.subscribe((settings, previous) => {
@@ -68,7 +68,7 @@ function subscribeToChanges({
       previous.notificationPermission !== null &&
       notificationPermission !== previous.notificationPermission
     ) {
-      scheduler.refreshLocalTimes();
+      scheduler.reconcileWithoutCaches();
     }
   });
   device.notifier.subscribeToActions((actionId) => controls.handleNotificationAction(actionId));

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildEveningSchedule } from '@test/builders';
-import { getControl, pressButtons, pressControl, renderApp, selectOption } from '@test/renderApp';
+import { buildEveningSchedule, buildPlannedSchedule } from '@test/builders';
+import {
+  applyChange,
+  getControl,
+  pressButtons,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '@test/renderApp';
 
 const WRITE_DURATION_MS = 1000;
 
@@ -80,4 +87,26 @@ it('highlights a card before its editor renders', async () => {
   fireEvent.press(getControl('Evening'));
 
   expect(screen.getByTestId('opening-highlight')).toBeVisible();
+});
+
+it('stays on Home when a card is tapped while its deletion is being written', async () => {
+  const schedule = buildEveningSchedule();
+  const { services } = await renderApp({ schedules: [schedule] });
+
+  await applyChange(() => {
+    void services.schedules.deleteSchedule(schedule.id);
+    fireEvent.press(getControl('Evening'));
+  });
+
+  expect(getControl('Create a schedule')).toBeVisible();
+});
+
+it('edits the second schedule when two cards are tapped during the transition', async () => {
+  await renderApp({ schedules: [buildEveningSchedule(), buildPlannedSchedule('Night', '22:00', [{}])] });
+  const openSecondCard = screen.UNSAFE_getByProps({ title: 'Night', description: 'Mon–Fri' }).props.onPress;
+  await pressControl('Evening');
+
+  await applyChange(openSecondCard);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night');
 });

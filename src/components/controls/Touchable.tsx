@@ -55,7 +55,8 @@ export function Touchable({
   const { screenReader } = useAppContext();
   const ownRef = useRef<View>(null);
   const ref = viewRef ?? ownRef;
-  const [isOpening, setIsOpening] = useOptimisticValue(false, () => onPress());
+  // `changeIsOpening` calls `onPress` once the highlight is drawn.
+  const [isOpening, changeIsOpening] = useOptimisticValue(false, () => onPress());
 
   return (
     <TouchableRipple
@@ -72,7 +73,7 @@ export function Touchable({
       }
       onPress={() => {
         screenReader.recordPress(ref);
-        if (opensScreen) setIsOpening(true);
+        if (opensScreen) changeIsOpening(true);
         else onPress();
       }}
       style={[styles.target, props.disabled && styles.disabled, style]}

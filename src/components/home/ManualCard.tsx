@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/contexts/appContext';
+import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRun } from '@/hooks/useRuns';
@@ -58,6 +59,7 @@ export function ManualCard({ schedule }: { schedule: Schedule }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useAppNavigation();
+  const runAction = useAction();
   const run = useRun(schedule);
   const scheduleCommands = useScheduleCommands(schedule);
   const { id, name } = schedule;
@@ -95,7 +97,7 @@ export function ManualCard({ schedule }: { schedule: Schedule }): ReactElement {
           <Switch
             label={name}
             isOn={run !== undefined}
-            onChange={(isOn) => (isOn ? controls.startRun(id) : controls.stopRun(id))}
+            onChange={(isOn) => runAction(() => (isOn ? controls.startRun(id) : controls.stopRun(id)))}
           />
           {!run && <MenuButton label={t('actions.optionsFor', { name })} title={name} commands={commands} />}
         </View>

@@ -66,6 +66,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
           </Text>
         )
       }
+      opensScreen
       onPress={() => navigation.navigate('Reliability')}
     />
   );

@@ -10,7 +10,7 @@ import { GUTTER, usePalette } from '@/theme/theme';
 import { Icon, type IconName } from '../controls/Icon';
 import { SwitchTrack } from '../controls/Switch';
 import { Caption, Text } from '../controls/Text';
-import { Touchable } from '../controls/Touchable';
+import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Card } from '../layouts/Card';
 
 interface RowContentProps {
@@ -53,20 +53,26 @@ export function TextRow({ label, ...content }: RowContentProps & { label?: strin
   );
 }
 
-interface ListRowProps extends RowContentProps {
+interface ListRowProps extends RowContentProps, Pick<TouchableProps, 'disabled' | 'opensScreen' | 'onPress'> {
   label?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
-  disabled?: boolean;
-  onPress(): void;
 }
 
-export function ListRow({ label, trailing, disabled, onPress, ...content }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  trailing,
+  disabled,
+  opensScreen,
+  onPress,
+  ...content
+}: ListRowProps): ReactElement {
   const palette = usePalette();
   return (
     <Touchable
       label={label ?? joinDetails([content.title, content.description], 'words')}
       disabled={disabled}
+      opensScreen={opensScreen}
       onPress={onPress}
       style={rowStyles.row}
     >

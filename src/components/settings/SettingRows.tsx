@@ -38,6 +38,7 @@ export function OptionSetting<Name extends keyof Settings>({
         icon={icon}
         title={label}
         description={getSelectedLabel(optionProps)}
+        opensScreen
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <OptionDialog {...optionProps} onClose={() => setIsOpen(false)} />}

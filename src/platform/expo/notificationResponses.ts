@@ -7,7 +7,7 @@ class BufferedEmitter<Value> {
   private readonly listeners = new Set<(value: Value) => void>();
   private readonly pendingValues: Value[] = [];
 
-  emitResponse(value: Value): void {
+  emitValue(value: Value): void {
     if (this.listeners.size === 0) this.pendingValues.push(value);
     this.listeners.forEach((listener) => listener(value));
   }
@@ -41,8 +41,8 @@ export class NotificationResponses {
     Notifications.clearLastNotificationResponse();
     const actionId = NOTIFICATION_ACTION_IDS.find((id) => id === actionIdentifier);
     const scheduleId = notification.request.content.data?.scheduleId;
-    if (actionId) this.actions.emitResponse(actionId);
-    else if (typeof scheduleId === 'string') this.taps.emitResponse(scheduleId);
+    if (actionId) this.actions.emitValue(actionId);
+    else if (typeof scheduleId === 'string') this.taps.emitValue(scheduleId);
   }
 }
 

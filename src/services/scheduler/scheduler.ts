@@ -71,7 +71,7 @@ export class Scheduler {
   }
 
   /** Reconciles without cached local times, as needed after the clock or the time zone may have changed. */
-  refreshLocalTimes(): void {
+  reconcileWithoutCaches(): void {
     this.nextStartCache = new WeakMap();
     this.notifications.invalidateInputs();
     this.reconcileRuns();
@@ -83,7 +83,7 @@ export class Scheduler {
     const releaseWakeLock = device.wakeLock.acquire();
     try {
       await stores.retryFailures();
-      this.refreshLocalTimes();
+      this.reconcileWithoutCaches();
     } finally {
       releaseWakeLock();
     }
