@@ -58,9 +58,19 @@ function announceVoiceProblems({
   });
 }
 
-/** Tells the screen reader once of each change in a run or in the voice, whichever control or timer caused it. */
+function announceWriteFailures({
+  services: { stores, localization },
+  screenReader,
+}: AppContextValue): Unsubscribe {
+  return stores.runs.hasUnsavedChanges.subscribe((hasUnsavedChanges) => {
+    if (hasUnsavedChanges) screenReader.announceText(localization.getLocalizer().t('storage.writeFailed'));
+  });
+}
+
+/** Tells the screen reader once of each change in a run, the voice or storage, whichever control or timer caused it. */
 export function useStateAnnouncements(): void {
   const context = useAppContext();
   useEffect(() => announceRunChanges(context), [context]);
   useEffect(() => announceVoiceProblems(context), [context]);
+  useEffect(() => announceWriteFailures(context), [context]);
 }

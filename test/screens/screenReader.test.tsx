@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildEveningSchedule, buildManualSchedule } from '@test/builders';
+import { buildEveningSchedule, buildManualSchedule, parseBerlinTime } from '@test/builders';
 import {
   applyChange,
   enterText,
@@ -177,4 +177,18 @@ describe('the magic tap', () => {
 
     expect(queryControl('Dismiss')).toBeNull();
   });
+});
+
+it('announces once that the progress of a run cannot be saved', async () => {
+  const { device, announcements, advanceTime } = await renderApp({
+    schedules: [buildEveningSchedule()],
+    now: parseBerlinTime('15:05'),
+  });
+  device.storage.isWriteFailing = true;
+
+  await advanceTime(20 * 60_000);
+
+  expect(announcements).toEqual([
+    'Progress could not be saved. Announcements continue while Hourcall stays running.',
+  ]);
 });
