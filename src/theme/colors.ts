@@ -1,10 +1,12 @@
 /** For graphics only: white text on it has a contrast of 3.9:1. */
 export const BRAND_COLOR = '#0088CE';
 
-const PERIOD_COLORS = [BRAND_COLOR, '#00897B', '#D9640A', '#8455D6', '#D6336C', '#4C8C1B'];
+const LIGHT_PERIOD_COLORS = [BRAND_COLOR, '#00897B', '#D9640A', '#8455D6', '#D6336C', '#4C8C1B'];
+const DARK_PERIOD_COLORS = ['#4DB5F5', '#4DB6AC', '#FFA05C', '#B79CFF', '#FF8FB1', '#8BC34A'];
 
-export function getPeriodColor(periodIndex: number): string {
-  return PERIOD_COLORS[periodIndex % PERIOD_COLORS.length] ?? BRAND_COLOR;
+export function getPeriodColor(periodIndex: number, isDark: boolean): string {
+  const colors = isDark ? DARK_PERIOD_COLORS : LIGHT_PERIOD_COLORS;
+  return colors[periodIndex % colors.length] ?? BRAND_COLOR;
 }
 
 export const LIGHT_PALETTE = {
@@ -15,6 +17,7 @@ export const LIGHT_PALETTE = {
   primaryContainer: '#D6E4FF',
   onPrimaryContainer: '#001955',
   appBar: '#006FAB',
+  appBarBorder: '#006FAB',
   onAppBar: '#FFFFFF',
   summary: '#006FAB',
   onSummary: '#FFFFFF',
@@ -28,8 +31,10 @@ export const LIGHT_PALETTE = {
   error: '#A3001E',
   errorContainer: '#FFDAD6',
   onErrorContainer: '#5C0010',
+  infoContainer: '#D6E4FF',
   warningContainer: '#FFEFC9',
   onWarningContainer: '#523A00',
+  dialogBorder: '#FFFFFF',
   backdrop: 'rgba(4, 12, 20, 0.6)',
 };
 
@@ -43,6 +48,7 @@ export const DARK_PALETTE: Palette = {
   primaryContainer: '#0B4468',
   onPrimaryContainer: '#D6E4FF',
   appBar: '#17222D',
+  appBarBorder: '#2C3B4A',
   onAppBar: '#FFFFFF',
   summary: '#0B4468',
   onSummary: '#FFFFFF',
@@ -56,8 +62,10 @@ export const DARK_PALETTE: Palette = {
   error: '#FFB4AB',
   errorContainer: '#5F1216',
   onErrorContainer: '#FFDAD6',
+  infoContainer: '#24374A',
   warningContainer: '#40300A',
   onWarningContainer: '#FFE3A3',
+  dialogBorder: '#5B6B7B',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -26,7 +26,7 @@ export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactE
     <View
       style={[
         styles.banner,
-        { backgroundColor: infoIcon ? palette.primaryContainer : palette.warningContainer },
+        { backgroundColor: infoIcon ? palette.infoContainer : palette.warningContainer },
       ]}
     >
       <View style={[styles.message, fitsBesideAction && styles.messageBesideAction]}>

@@ -43,6 +43,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
             styles.surface,
             {
               backgroundColor: palette.surface,
+              borderColor: palette.dialogBorder,
               marginTop: insets.top + GUTTER,
               marginBottom: insets.bottom + GUTTER,
             },
@@ -122,7 +123,14 @@ export function DialogActions({
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: GUTTER },
-  surface: { flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: 24, overflow: 'hidden' },
+  surface: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderWidth: 1,
+    borderRadius: 24,
+    overflow: 'hidden',
+  },
   title: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8 },
   scroll: { flexGrow: 0 },
   dividers: { marginTop: 8, borderTopWidth: 1, borderBottomWidth: 1 },

@@ -127,7 +127,7 @@ export function PlannedCard({ schedule }: { schedule: Schedule }): ReactElement 
         <View style={cardStyles.row}>
           <CardProgress run={run} schedule={schedule} fontSize={28} />
           <View style={[cardStyles.controls, cardStyles.runControl]}>
-            <IconButton mode="tonal" {...stopCommand} />
+            <IconButton mode="filled" {...stopCommand} />
           </View>
         </View>
       )}

@@ -40,6 +40,8 @@ export function AppBar({ title, leading, actions }: AppBarProps): ReactElement {
     <View
       style={{
         backgroundColor: palette.appBar,
+        borderBottomWidth: 1,
+        borderColor: palette.appBarBorder,
         paddingTop: insets.top,
         paddingLeft: insets.left,
         paddingRight: insets.right,
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 64, padding: 4 },
   barWithoutButton: { paddingLeft: 12 },
   spacer: { width: 12 },
-  title: { flex: 1, marginLeft: 4 },
+  title: { flex: 1, marginLeft: 4, paddingVertical: 4 },
 });

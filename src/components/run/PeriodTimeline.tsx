@@ -7,7 +7,7 @@ import type { Period } from '@/models/period';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { getPeriodProgress } from '@/scheduling/timeline';
 import { getPeriodColor } from '@/theme/colors';
-import { usePalette } from '@/theme/theme';
+import { useAppTheme } from '@/theme/theme';
 
 export const PROGRESS_ANIMATION_MS = 400;
 
@@ -38,13 +38,13 @@ interface PeriodTimelineProps {
 
 /** A decorative bar with one segment per period, each as wide as its share of the duration. */
 export function PeriodTimeline({ periods, activeRun, color }: PeriodTimelineProps): ReactElement {
-  const palette = usePalette();
+  const { colors: palette, dark: isDark } = useAppTheme();
   const currentIndex = activeRun?.run.periodIndex ?? periods.length;
   const trackColor = `${color ?? palette.outline}40`;
   return (
     <View aria-hidden style={[styles.timeline, { gap: periods.length > 12 ? 1 : 3 }]}>
       {periods.map(({ id, durationSec }, index) => {
-        const fillColor = color ?? getPeriodColor(index);
+        const fillColor = color ?? getPeriodColor(index, isDark);
         return (
           <View
             key={id}

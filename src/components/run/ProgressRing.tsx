@@ -11,7 +11,7 @@ import { getPeriod } from '@/models/schedule';
 import type { ActiveRun } from '@/scheduling/activeRuns';
 import { getPeriodProgress } from '@/scheduling/timeline';
 import { getPeriodColor } from '@/theme/colors';
-import { usePalette } from '@/theme/theme';
+import { useAppTheme, usePalette } from '@/theme/theme';
 
 import { Numeral } from '../controls/Numeral';
 import { Text } from '../controls/Text';
@@ -57,7 +57,7 @@ function Ring({ filledFraction, color }: { filledFraction: number; color: string
 export function ProgressRing(activeRun: ActiveRun): ReactElement {
   const { run, schedule } = activeRun;
   const localizer = useLocalizer();
-  const palette = usePalette();
+  const { colors: palette, dark: isDark } = useAppTheme();
   const { fontScale } = useLayout();
   const now = useRunTime(run);
   const { fraction } = getPeriodProgress(run, schedule, now);
@@ -86,7 +86,7 @@ export function ProgressRing(activeRun: ActiveRun): ReactElement {
       <View style={styles.face}>
         <Ring
           filledFraction={schedule.quickTimerType === 'since' ? fraction : 1 - fraction}
-          color={run.state === 'paused' ? palette.outline : getPeriodColor(run.periodIndex)}
+          color={run.state === 'paused' ? palette.outline : getPeriodColor(run.periodIndex, isDark)}
         />
         {fitsInside && title}
         <Numeral digits={progress.digits} fontSize={80} maxWidth={SIZE - 72} />

@@ -8,6 +8,7 @@ import { joinDetails } from '@/i18n/formatter';
 import { MAX_PERIOD_COUNT } from '@/models/limits';
 import type { Period } from '@/models/period';
 import { getPeriodColor } from '@/theme/colors';
+import { useAppTheme } from '@/theme/theme';
 
 import { type Command, Touchable } from '../controls/Touchable';
 import { MenuButton } from '../dialogs/MenuButton';
@@ -32,6 +33,7 @@ export const PeriodRow = memo(function PeriodRow({
 }: PeriodRowProps): ReactElement {
   const { services, screenReader } = useAppContext();
   const { t, formatter } = useLocalizer();
+  const isDark = useAppTheme().dark;
   const name = formatter.formatPeriodName(period, index);
   const details = [formatter.formatPeriodSummary(period), period.finishEvent === 'alarm' && t('card.alarm')];
 
@@ -90,7 +92,7 @@ export const PeriodRow = memo(function PeriodRow({
           onPress={() => onEdit(period, index)}
           style={[rowStyles.row, rowStyles.text, styles.row]}
         >
-          <View style={[styles.colorBar, { backgroundColor: getPeriodColor(index) }]} />
+          <View style={[styles.colorBar, { backgroundColor: getPeriodColor(index, isDark) }]} />
           <RowContent
             title={joinDetails([name, formatter.formatDuration(period.durationSec)])}
             description={joinDetails(details)}
