@@ -5,6 +5,7 @@ import { DRAWER_WIDTH, GUTTER, MAX_CONTENT_WIDTH, PERMANENT_DRAWER_MIN_WIDTH } f
 
 /** Below this width, measured in unscaled text, side-by-side text no longer fits. */
 const MIN_ROW_WIDTH = 260;
+const MIN_WIDE_WIDTH = 560;
 const MIN_REGULAR_HEIGHT = 740;
 
 export interface Layout {
@@ -13,6 +14,8 @@ export interface Layout {
   contentWidth: number;
   /** Whether large text requires rows to become columns. */
   isStacked: boolean;
+  /** Whether a paragraph fits beside its buttons. */
+  isWide: boolean;
   /** Whether a screen must save height to keep its primary action in view. */
   isShort: boolean;
   hasPermanentDrawer: boolean;
@@ -27,6 +30,7 @@ function getLayout({ width, height, fontScale }: ScaledSize): Layout {
     fontScale,
     contentWidth,
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
+    isWide: contentWidth / fontScale >= MIN_WIDE_WIDTH,
     isShort: height / fontScale < MIN_REGULAR_HEIGHT,
     hasPermanentDrawer,
   };

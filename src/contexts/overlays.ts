@@ -17,10 +17,12 @@ interface SnackbarMessage {
   severity: 'info' | 'warning';
 }
 
+export type SnackbarEdge = 'bottom' | 'left';
+
 interface OverlayState {
   message: SnackbarMessage | null;
-  /** The height at the bottom edge that the snackbar must not cover. */
-  snackbarOffset: number;
+  /** The space of the bottom bar and of the permanent drawer, which the snackbar must not cover. */
+  snackbarInsets: Record<SnackbarEdge, number>;
   confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
   /** The open modal layers, the topmost last. */
   modalIds: string[];
@@ -30,7 +32,7 @@ interface OverlayState {
 export class Overlays {
   readonly state = createStore<OverlayState>(() => ({
     message: null,
-    snackbarOffset: 0,
+    snackbarInsets: { bottom: 0, left: 0 },
     confirmation: null,
     modalIds: [],
   }));
@@ -46,8 +48,8 @@ export class Overlays {
     this.state.setState({ message: null });
   }
 
-  setSnackbarOffset(snackbarOffset: number): void {
-    this.state.setState({ snackbarOffset });
+  setSnackbarInset(edge: SnackbarEdge, insetDp: number): void {
+    this.state.setState(({ snackbarInsets }) => ({ snackbarInsets: { ...snackbarInsets, [edge]: insetDp } }));
   }
 
   requestConfirmation(confirmation: Confirmation): Promise<boolean> {

@@ -9,6 +9,7 @@ import { useServices } from '@/contexts/appContext';
 import { LocalizerProvider } from '@/contexts/LocalizerProvider';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useSnackbarInset } from '@/hooks/useSnackbarInset';
 import { ClockScreen } from '@/screens/ClockScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { PeriodEditorScreen } from '@/screens/PeriodEditorScreen';
@@ -42,6 +43,7 @@ function MainDrawer({ navigation }: StackScreenProps<'Main'>): ReactElement {
   const { hasPermanentDrawer } = useLayout();
   const { width } = useWindowDimensions();
   const palette = usePalette();
+  useSnackbarInset('left', hasPermanentDrawer ? DRAWER_WIDTH : 0);
 
   // This route stays mounted below every other one.
   useEffect(

@@ -11,6 +11,7 @@ import { NEW_BUTTON_CLEARANCE } from '@/components/home/ScheduleList';
 import { AppBar } from '@/components/layouts/AppBar';
 import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { SnackbarAnchor } from '@/components/layouts/SnackbarAnchor';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { ManualScreen } from '@/screens/ManualScreen';
@@ -85,10 +86,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
 /** It replaces the splash screen, so unlike a `Screen` it has its content in the first frame. */
 export function ScheduleTabs(): ReactElement {
+  const { hasPermanentDrawer } = useLayout();
   const { t } = useLocalizer();
   return (
     <View style={layoutStyles.fill}>
-      <AppBar title={t('app.name')} leading="menu" actions={<HomeActions />} />
+      <AppBar
+        title={t(hasPermanentDrawer ? 'navigation.schedules' : 'app.name')}
+        leading="menu"
+        actions={<HomeActions />}
+      />
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />

@@ -135,7 +135,7 @@ export function AlarmScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   background: { flex: 1, backgroundColor: ALARM_COLORS.gradient[0] },
   landscape: { flexDirection: 'row' },
-  landscapeButtons: { width: '44%' },
+  landscapeButtons: { width: '44%', marginRight: '4%' },
   details: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: 16 },
   icon: { marginBottom: 20 },
   halo: { padding: 22, borderRadius: 999, backgroundColor: 'rgba(255, 255, 255, 0.12)' },

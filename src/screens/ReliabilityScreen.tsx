@@ -8,6 +8,7 @@ import { ScrollContent } from '@/components/layouts/ScrollContent';
 import { RowGroup, rowStyles, TextRow } from '@/components/lists/ListRow';
 import { TimingTest } from '@/components/settings/TimingTest';
 import { useServices } from '@/contexts/appContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { type DescribedCheck, useReliabilityReport, useResolveCheck } from '@/hooks/useReliability';
 import { joinDetails } from '@/i18n/formatter';
@@ -22,6 +23,7 @@ const STATUS_ICONS = {
 function CheckRow({ check: { id, status, description } }: { check: DescribedCheck }): ReactElement {
   const { t } = useLocalizer();
   const resolveCheck = useResolveCheck();
+  const { isWide } = useLayout();
   const title = t(`reliability.${id}.title`);
   const isProblem = status === 'problem';
   const buttonProps = {
@@ -31,7 +33,7 @@ function CheckRow({ check: { id, status, description } }: { check: DescribedChec
   } as const;
 
   return (
-    <View style={!isProblem && rowStyles.rowWithButton}>
+    <View style={(!isProblem || isWide) && rowStyles.rowWithButton}>
       <TextRow
         icon={STATUS_ICONS[status]}
         iconColor={isProblem ? 'error' : 'primary'}
@@ -40,7 +42,7 @@ function CheckRow({ check: { id, status, description } }: { check: DescribedChec
         label={joinDetails([title, t(`reliability.statuses.${status}`), description], 'words')}
       />
       {isProblem ? (
-        <View style={styles.problemAction}>
+        <View style={isWide ? styles.actionBesideText : styles.actionBelowText}>
           <Button {...buttonProps} mode="tonal" text={t('actions.openSettings')} />
         </View>
       ) : (
@@ -53,7 +55,10 @@ function CheckRow({ check: { id, status, description } }: { check: DescribedChec
 export function ReliabilityScreen(): ReactElement {
   const { reliability, device } = useServices();
   const { t } = useLocalizer();
-  const { checks, summary } = useReliabilityReport();
+  const { checks, problems, summary } = useReliabilityReport();
+  const { backgroundMode } = device.capabilities;
+  // The other modes describe a limit. This one's promise holds only if every check passes.
+  const isDescriptionTrue = backgroundMode !== 'service' || problems.length === 0;
   useEffect(() => void reliability.refreshChecks(), [reliability]);
 
   return (
@@ -61,7 +66,7 @@ export function ReliabilityScreen(): ReactElement {
       <ScrollContent>
         <HeadlineCard
           headline={summary}
-          description={t(`reliability.backgroundModes.${device.capabilities.backgroundMode}`)}
+          description={isDescriptionTrue ? t(`reliability.backgroundModes.${backgroundMode}`) : undefined}
         />
         <RowGroup>
           {checks.map((check) => (
@@ -75,5 +80,6 @@ export function ReliabilityScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  problemAction: { alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingBottom: 12 },
+  actionBesideText: { paddingRight: 12 },
+  actionBelowText: { alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingBottom: 12 },
 });

@@ -19,9 +19,10 @@ interface BannerProps {
 
 export function Banner({ message, infoIcon, actions = [] }: BannerProps): ReactElement {
   const palette = usePalette();
-  const { isStacked } = useLayout();
+  const { isStacked, isWide } = useLayout();
   const color = infoIcon ? 'onPrimaryContainer' : 'onWarningContainer';
-  const fitsBesideAction = !isStacked && actions.length === 1 && message.length <= MAX_INLINE_MESSAGE_LENGTH;
+  const fitsBesideAction =
+    isWide || (!isStacked && actions.length === 1 && message.length <= MAX_INLINE_MESSAGE_LENGTH);
   return (
     <View
       style={[

@@ -17,7 +17,7 @@ export function OverlayHost(): ReactElement {
   const { overlays } = useAppContext();
   const confirmation = useStore(overlays.state, (state) => state.confirmation);
   const message = useStore(overlays.state, (state) => state.message);
-  const snackbarOffset = useStore(overlays.state, (state) => state.snackbarOffset);
+  const { bottom, left } = useStore(overlays.state, (state) => state.snackbarInsets);
   const insets = useSafeAreaInsets();
 
   return (
@@ -38,18 +38,20 @@ export function OverlayHost(): ReactElement {
       )}
       {message && (
         <Portal key={message.text}>
-          <View style={styles.snackbarLayer}>
-            {/* `Overlays` announces the text after the app's own speech, so this is no live region. */}
-            <Snackbar
-              visible
-              accessibilityLiveRegion="none"
-              duration={MESSAGE_DURATIONS_MS[message.severity]}
-              onDismiss={() => overlays.hideMessage()}
-              wrapperStyle={{ paddingBottom: Math.max(snackbarOffset, insets.bottom) }}
-              style={styles.snackbar}
-            >
-              {message.text}
-            </Snackbar>
+          <View style={[styles.snackbarLayer, { marginLeft: left }]}>
+            <View style={styles.snackbarColumn}>
+              {/* `Overlays` announces the text after the app's own speech, so this is no live region. */}
+              <Snackbar
+                visible
+                accessibilityLiveRegion="none"
+                duration={MESSAGE_DURATIONS_MS[message.severity]}
+                onDismiss={() => overlays.hideMessage()}
+                wrapperStyle={{ paddingBottom: Math.max(bottom, insets.bottom) }}
+                style={styles.snackbar}
+              >
+                {message.text}
+              </Snackbar>
+            </View>
           </View>
         </Portal>
       )}
@@ -58,12 +60,7 @@ export function OverlayHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  snackbarLayer: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    pointerEvents: 'none',
-  },
+  snackbarLayer: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
+  snackbarColumn: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, pointerEvents: 'none' },
   snackbar: { marginHorizontal: 16, borderRadius: 12 },
 });

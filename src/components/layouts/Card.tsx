@@ -21,7 +21,7 @@ export function SummaryCard({ style, ...props }: ViewProps): ReactElement {
 interface HeadlineCardProps {
   overline?: string;
   headline: string;
-  description: string;
+  description?: string;
 }
 
 export function HeadlineCard({ overline, headline, description }: HeadlineCardProps): ReactElement {
@@ -31,7 +31,7 @@ export function HeadlineCard({ overline, headline, description }: HeadlineCardPr
       <Text variant="headlineMedium" color="onSummary">
         {headline}
       </Text>
-      <Text color="onSummary">{description}</Text>
+      {description && <Text color="onSummary">{description}</Text>}
     </SummaryCard>
   );
 }

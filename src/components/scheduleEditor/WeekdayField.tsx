@@ -16,7 +16,7 @@ const SECTION_BORDER_WIDTH = 4;
 /** One row of seven days, or else rows of four and three. */
 export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<number[]>): ReactElement {
   const { formatter } = useLocalizer();
-  const { fontScale, contentWidth } = useLayout();
+  const { fontScale, contentWidth, isWide } = useLayout();
   const palette = usePalette();
   const firstDayRef = useFieldFocus<View>(focusRef);
   const size = Math.max(MIN_TARGET_SIZE, 33 * fontScale);
@@ -24,7 +24,13 @@ export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<nu
 
   return (
     <View>
-      <View style={[styles.days, { width: Math.min(columnCount * size + 1, contentWidth) }]}>
+      <View
+        style={
+          isWide
+            ? styles.spreadDays
+            : [styles.days, { width: Math.min(columnCount * size + 1, contentWidth) }]
+        }
+      >
         {formatter.weekdays.map((weekday, index) => {
           const isSelected = value.includes(weekday);
           return (
@@ -66,6 +72,7 @@ export function WeekdayField({ value, onChange, error, focusRef }: FieldProps<nu
 
 const styles = StyleSheet.create({
   days: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  spreadDays: { flexDirection: 'row', justifyContent: 'space-evenly' },
   target: { padding: 2, borderRadius: 999 },
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
 });
