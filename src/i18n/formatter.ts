@@ -150,7 +150,7 @@ export class Formatter {
       .map(({ unit, count }) =>
         style === 'short' ? this.formatQuantity(count, unit) : this.t(`units.${unit}s`, { count }),
       )
-      .join(' ');
+      .join(LOCALE_DATA[this.locale].unitSeparator ?? ' ');
   }
 
   formatFrequency(frequencySec: number): string {

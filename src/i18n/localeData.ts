@@ -19,6 +19,8 @@ interface LocaleData {
   weekdayAbbreviations?: readonly string[];
   /** Whether "Monday to Friday" needs a grammatical case. date-fns has only the nominative. */
   inflectsWeekdayRange?: boolean;
+  /** Separates the hours, minutes and seconds of a duration. Defaults to a space. */
+  unitSeparator?: string;
 }
 
 export const LOCALE_DATA: Record<Locale, LocaleData> = {
@@ -46,6 +48,7 @@ export const LOCALE_DATA: Record<Locale, LocaleData> = {
     endonym: '日本語',
     loadDateLocale: () => require('date-fns/locale/ja').ja,
     loadCatalog: () => require('./catalogs/ja-JP.json'),
+    unitSeparator: '',
   },
   'es-ES': {
     endonym: 'Español',

@@ -31,7 +31,7 @@ export const DrawerContent = memo(function DrawerContent({
 }: DrawerContentProps): ReactElement {
   const { screenReader } = useAppContext();
   const { t } = useLocalizer();
-  const { hasPermanentDrawer } = useLayout();
+  const { hasPermanentDrawer, isStacked } = useLayout();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
@@ -59,7 +59,9 @@ export const DrawerContent = memo(function DrawerContent({
         contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <Image aria-hidden source={require('../../assets/images/splash-icon.png')} style={styles.logo} />
+          {!isStacked && (
+            <Image aria-hidden source={require('../../assets/images/splash-icon.png')} style={styles.logo} />
+          )}
           <View style={styles.fill}>
             <Title title={t('app.name')} viewRef={titleRef} color="onAppBar" />
             <Text color="onAppBar">{t('app.tagline')}</Text>
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
     gap: 16,
     minHeight: 56,
     paddingHorizontal: 16,
-    paddingVertical: 4,
+    paddingVertical: 10,
     borderRadius: 28,
   },
 });

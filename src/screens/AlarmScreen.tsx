@@ -44,7 +44,7 @@ interface RingingAlarmProps {
 function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarmProps): ReactElement {
   const { t, formatter } = useLocalizer();
   const { width, height } = useWindowDimensions();
-  const { isShort } = useLayout();
+  const { isShort, isStacked } = useLayout();
   const { time } = useLocalTime(MINUTE_MS);
   const dismissRef = useRef<View>(null);
   const title = t('alarm.title', { name: alarm.scheduleName });
@@ -57,7 +57,12 @@ function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarm
       <View style={styles.background}>
         <Gradient colors={ALARM_COLORS.gradient} />
         <SafeAreaView style={[layoutStyles.fill, isLandscape && styles.landscape]}>
-          <ScrollView tabIndex={0} style={layoutStyles.fill} contentContainerStyle={styles.details}>
+          <ScrollView
+            tabIndex={0}
+            persistentScrollbar
+            style={layoutStyles.fill}
+            contentContainerStyle={styles.details}
+          >
             {!isShort && (
               <View style={[styles.halo, styles.icon]}>
                 <View style={styles.halo}>
@@ -84,7 +89,7 @@ function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarm
               label={t('actions.dismiss')}
               accessibilityHint={title}
               onPress={onDismiss}
-              style={[styles.button, styles.dismiss]}
+              style={[styles.button, styles.dismiss, isStacked && styles.shortDismiss]}
             >
               <Text variant="headlineMedium" isCentered style={styles.dismissText}>
                 {t('actions.dismiss')}
@@ -149,5 +154,6 @@ const styles = StyleSheet.create({
     borderColor: ALARM_COLORS.text,
   },
   dismiss: { minHeight: 112, backgroundColor: ALARM_COLORS.text },
+  shortDismiss: { minHeight: 72 },
   dismissText: { color: ALARM_COLORS.onButton },
 });

@@ -48,6 +48,7 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
   const { status, startedAt, recording } = useStore(session.state);
   const isRecording = status === 'recording';
   const isRecorded = status === 'recorded';
+  const hasForm = status !== 'denied' || recording !== null;
   const releaseGuard = useDiscardGuard(isRecording || recording !== null);
   const [recordingCount] = useState(
     () => services.stores.sounds.getValue().filter(({ kind }) => kind === 'record').length,
@@ -78,8 +79,8 @@ export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder
 
   return (
     <Screen title={t('recorder.title')} leading="back">
-      <ScrollContent footer={<FormActions isSaving={isSubmitting} onSave={submitForm} />}>
-        <TextField {...nameField} label={t('fields.name')} />
+      <ScrollContent footer={hasForm && <FormActions isSaving={isSubmitting} onSave={submitForm} />}>
+        {hasForm && <TextField {...nameField} label={t('fields.name')} />}
         {status === 'failed' && <Banner message={t('errors.recordingFailed')} />}
         {status === 'denied' ? (
           <MicrophoneDenial />

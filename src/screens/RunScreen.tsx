@@ -25,7 +25,7 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
   const { scheduleId } = route.params;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { isShort } = useLayout();
+  const { isStacked } = useLayout();
   const goBack = useGoBack();
   const name = useSchedule(scheduleId)?.name;
   const activeRun = useActiveRuns().find(({ schedule }) => schedule.id === scheduleId);
@@ -38,14 +38,14 @@ export function RunScreen({ route }: StackScreenProps<'Run'>): ReactElement {
             <VoiceBanner />
             <MuteBanner />
             <ProgressRing {...activeRun} />
+            {isStacked && <RunButtons {...activeRun} />}
             <PeriodTimeline periods={activeRun.schedule.periods} activeRun={activeRun} />
             <View style={styles.captions}>
               <Caption>{describePosition(activeRun, localizer, 'words')}</Caption>
               <Caption>{describeEnd(activeRun, localizer)}</Caption>
             </View>
-            {!isShort && <RunDetails {...activeRun} />}
-            <RunButtons {...activeRun} />
-            {isShort && <RunDetails {...activeRun} />}
+            {!isStacked && <RunButtons {...activeRun} />}
+            <RunDetails {...activeRun} />
           </>
         ) : (
           <EmptyState

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useRunTime } from '@/hooks/useClock';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -16,6 +16,7 @@ function RunLine({ activeRun, color }: { activeRun: ActiveRun; color: string }):
   const { run, schedule } = activeRun;
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { width, height } = useWindowDimensions();
   const { digits, detail, label } = describeProgress(activeRun, useRunTime(run), localizer);
   const names = [
     schedule.name,
@@ -23,11 +24,16 @@ function RunLine({ activeRun, color }: { activeRun: ActiveRun; color: string }):
     run.state === 'paused' && t('card.paused'),
   ];
   return (
-    <View accessible role="group" aria-label={joinDetails([...names, label], 'words')} style={styles.line}>
-      <Text variant="titleMedium" style={{ color }}>
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails([...names, label], 'words')}
+      style={width > height && styles.line}
+    >
+      <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={{ color }}>
         {joinDetails(names)}
       </Text>
-      <Text variant="titleMedium" style={{ color }}>
+      <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={{ color }}>
         {joinDetails([detail, t(detail ? 'run.left' : 'run.elapsed', { duration: digits })])}
       </Text>
     </View>
@@ -53,6 +59,7 @@ export function ClockRuns({ color }: { color: string }): ReactElement {
       initialNumToRender={4}
       windowSize={3}
       tabIndex={0}
+      persistentScrollbar
       style={styles.list}
       renderItem={({ item }) => (
         <View style={styles.run}>

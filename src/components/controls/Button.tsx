@@ -109,7 +109,7 @@ export function RoundButton({
         color={isPrimary ? palette.onPrimary : palette.onPrimaryContainer}
         backgroundColor={isPrimary ? palette.primary : palette.primaryContainer}
       />
-      <Text variant="titleSmall" isCentered>
+      <Text variant="titleSmall" maxFontSizeMultiplier={1.5} isCentered>
         {text ?? props.label}
       </Text>
     </Touchable>

@@ -48,6 +48,7 @@ export function ChoiceGroup<Value extends string | number>({
               styles.option,
               isSegmented ? { flex: 1, borderLeftWidth: index > 0 ? 1 : 0 } : styles.chip,
               { borderColor: isSelected && !isSegmented ? palette.primaryContainer : palette.outline },
+              isSelected && !isSegmented && styles.selectedChip,
               isSelected && { backgroundColor: palette.primaryContainer },
             ]}
           >
@@ -76,5 +77,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     padding: 4,
   },
-  chip: { paddingHorizontal: 12, borderWidth: 1, borderRadius: 8 },
+  chip: { flexGrow: 1, paddingHorizontal: 18, borderWidth: 1, borderRadius: 8 },
+  // The check mark takes the place of the padding, so that selecting a chip does not move it.
+  selectedChip: { paddingHorizontal: 6 },
 });

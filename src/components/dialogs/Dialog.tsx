@@ -3,11 +3,13 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { GUTTER, usePalette } from '@/theme/theme';
 
 import { Button } from '../controls/Button';
 import { Title } from '../layouts/Heading';
+import { layoutStyles } from '../layouts/layoutStyles';
 import { ModalLayer } from './ModalLayer';
 
 const ENTERING_ANIMATION = FadeIn.duration(120);
@@ -66,12 +68,17 @@ export function DialogContent({
   children: ReactNode;
 }): ReactElement {
   const palette = usePalette();
+  const { isStacked } = useLayout();
   return (
     <ScrollView
       tabIndex={hasRows ? undefined : 0}
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroll, hasRows && styles.dividers, { borderColor: palette.outlineVariant }]}
+      style={[
+        styles.scroll,
+        (hasRows || isStacked) && styles.dividers,
+        { borderColor: palette.outlineVariant },
+      ]}
       contentContainerStyle={hasRows ? styles.rows : styles.content}
     >
       {children}
@@ -97,6 +104,7 @@ export function DialogActions({
   disabled,
 }: DialogActionsProps): ReactElement {
   const { t } = useLocalizer();
+  const buttonStyle = useLayout().isStacked && layoutStyles.grow;
   return (
     <View style={styles.actions}>
       {cancelLabel !== null && (
@@ -105,6 +113,7 @@ export function DialogActions({
           label={cancelLabel ?? t('actions.cancel')}
           disabled={disabled}
           onPress={onCancel}
+          style={buttonStyle}
         />
       )}
       {confirmLabel && onConfirm && (
@@ -114,7 +123,7 @@ export function DialogActions({
           label={confirmLabel}
           disabled={disabled}
           onPress={onConfirm}
-          style={styles.confirm}
+          style={[styles.confirm, buttonStyle]}
         />
       )}
     </View>

@@ -1,14 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useLayout } from '@/hooks/useLayout';
 import { GUTTER } from '@/theme/theme';
 
 import { IconButton } from '../controls/Button';
 import type { IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import type { Command } from '../controls/Touchable';
-import { ListRow } from '../lists/ListRow';
+import { ListRow, RowGroup } from '../lists/ListRow';
 import { Dialog, DialogActions, DialogContent } from './Dialog';
 
 interface MenuProps {
@@ -19,6 +20,8 @@ interface MenuProps {
 
 function MenuDialog({ title, message, commands, onClose }: MenuProps & { onClose(): void }): ReactElement {
   const guardDoubleTap = useDoubleTapGuard();
+  // Stacked rows have no icons, so they need dividers.
+  const CommandGroup = useLayout().isStacked ? RowGroup : Fragment;
   return (
     <Dialog title={title} onClose={onClose}>
       <DialogContent hasRows>
@@ -27,19 +30,21 @@ function MenuDialog({ title, message, commands, onClose }: MenuProps & { onClose
             {message}
           </Text>
         )}
-        {commands.map(({ label, icon, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            icon={icon}
-            iconColor={isDestructive ? 'error' : 'primary'}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              guardDoubleTap(onPress);
-            }}
-          />
-        ))}
+        <CommandGroup>
+          {commands.map(({ label, icon, isDestructive, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              iconColor={isDestructive ? 'error' : 'primary'}
+              trailing={null}
+              onPress={() => {
+                onClose();
+                guardDoubleTap(onPress);
+              }}
+            />
+          ))}
+        </CommandGroup>
       </DialogContent>
       <DialogActions onCancel={onClose} />
     </Dialog>

@@ -25,13 +25,13 @@ export function DurationField({ value, onChange, error, focusRef }: FieldProps<D
             onChange={(text) => onChange({ ...value, [unit]: text })}
             onBlur={() => onChange(carrySeconds(value))}
             error={error}
-            showsError={false}
+            showsError={isStacked && unit === 'minutes'}
             focusRef={unit === 'minutes' ? focusRef : undefined}
             style={!isStacked && styles.cell}
           />
         ))}
       </View>
-      <FieldError message={error} />
+      {!isStacked && <FieldError message={error} />}
     </View>
   );
 }
@@ -55,7 +55,7 @@ export function IntervalField({
           value={value.amount}
           onChange={(amount) => onChange({ ...value, amount })}
           error={error}
-          showsError={false}
+          showsError={isStacked}
           focusRef={focusRef}
           style={!isStacked && styles.cell}
         />
@@ -70,7 +70,7 @@ export function IntervalField({
           style={!isStacked && styles.cell}
         />
       </View>
-      <FieldError message={error} />
+      {!isStacked && <FieldError message={error} />}
     </View>
   );
 }

@@ -102,9 +102,9 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
 }
 
 const styles = StyleSheet.create({
-  legendRow: { flexDirection: 'row', gap: 4 },
-  leftCorner: { width: 10, borderTopLeftRadius: RADIUS },
-  rightCorner: { flexGrow: 1, minWidth: 8, borderTopRightRadius: RADIUS },
+  legendRow: { flexDirection: 'row', gap: 2 },
+  leftCorner: { width: 12, borderTopLeftRadius: RADIUS },
+  rightCorner: { flexGrow: 1, minWidth: 6, borderTopRightRadius: RADIUS },
   // The padding makes up for the thinner border, so that the content does not move on focus.
   body: {
     borderWidth: 1,

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'rea
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { NUNITO } from '@/theme/fonts';
-import { MIN_TARGET_SIZE, usePalette } from '@/theme/theme';
+import { MIN_TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
 import { Caption } from '../controls/Text';
 import { FieldError, FieldOutline } from './Outline';
@@ -32,7 +32,7 @@ export function TextField({
   focusRef,
   style,
 }: TextFieldProps): ReactElement {
-  const palette = usePalette();
+  const { colors: palette, fonts } = useAppTheme();
   const inputRef = useFieldFocus<TextInput>(focusRef);
   const labelId = useId();
   const { t } = useLocalizer();
@@ -60,7 +60,11 @@ export function TextField({
           selectTextOnFocus={type === 'number'}
           multiline={type === 'paragraph'}
           cursorColor={palette.primary}
-          style={[styles.input, styles[type], { color: palette.onSurface }]}
+          style={[
+            styles.input,
+            { fontFamily: fonts.bodyLarge.fontFamily, color: palette.onSurface },
+            type !== 'line' && styles[type],
+          ]}
         />
       </FieldOutline>
       {showsError && <FieldError message={error} />}
@@ -84,8 +88,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  line: NUNITO.regular,
-  paragraph: { ...NUNITO.regular, minHeight: 64, textAlignVertical: 'top' },
+  paragraph: { minHeight: 64, textAlignVertical: 'top' },
   number: { ...NUNITO.bold, fontSize: 20 },
   hint: { marginTop: 4, marginHorizontal: 14 },
 });

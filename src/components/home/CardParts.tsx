@@ -70,7 +70,9 @@ export function CardSummary({
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="titleMedium">{title}</Text>
+        <Text variant="titleMedium" style={styles.title}>
+          {title}
+        </Text>
         <Caption>{description}</Caption>
         {chips.length > 0 && <Chips chips={chips} />}
       </View>
@@ -144,6 +146,7 @@ const styles = StyleSheet.create({
   },
   numeralRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  title: { paddingRight: 4 },
   progress: {
     flex: 1,
     justifyContent: 'center',

@@ -20,6 +20,9 @@ import { SummaryCard } from '../layouts/Card';
 
 /** A later start is given by its day and time instead of a countdown. */
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
+const CARD_PADDING_WIDTH = 40;
+const BUTTON_COLUMN_WIDTH = 72;
+const DAY_PERIOD_WIDTH = 60;
 
 function findEarliestStart(
   nextStarts: ReadonlyMap<string, number>,
@@ -41,6 +44,7 @@ function NextStart({
   const { device } = useServices();
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
+  const { isStacked } = useLayout();
   const name = useSchedule(scheduleId)?.name;
   const minuteCount = useClockValue((now) => Math.max(Math.ceil((startAt - now) / MINUTE_MS), 1), MINUTE_MS);
 
@@ -57,7 +61,7 @@ function NextStart({
   };
   return (
     <View accessible role="group" aria-label={describeStart('words')} style={styles.nextStart}>
-      <Icon name="alarm" size={22} color={palette.onSummary} />
+      {!isStacked && <Icon name="alarm" size={22} color={palette.onSummary} />}
       <Text variant="titleSmall" color="onSummary">
         {describeStart('short')}
       </Text>
@@ -67,23 +71,30 @@ function NextStart({
 
 export function ClockCard(): ReactElement {
   const { audio, scheduler } = useServices();
-  const { t, formatter } = useLocalizer();
-  const { contentWidth } = useLayout();
+  const { t, formatter, hour24 } = useLocalizer();
+  const { contentWidth, isStacked } = useLayout();
   const palette = usePalette();
   const { date, time } = useLocalTime(MINUTE_MS);
   const nextStart = useStore(scheduler.nextStarts, useShallow(findEarliestStart));
   const longDate = formatter.formatDate(date, 'longDate');
+  const reservedWidth =
+    CARD_PADDING_WIDTH + (isStacked ? 0 : BUTTON_COLUMN_WIDTH) + (hour24 ? 0 : DAY_PERIOD_WIDTH);
 
   return (
     <SummaryCard>
-      <View style={styles.clockRow}>
+      <View style={isStacked ? styles.clockColumn : styles.clockRow}>
         <View
           accessible
           role="group"
           aria-label={joinDetails([formatter.formatTime(time), longDate], 'words')}
           style={styles.clock}
         >
-          <TimeNumeral time={time} fontSize={52} maxWidth={contentWidth - 116} color={palette.onSummary} />
+          <TimeNumeral
+            time={time}
+            fontSize={52}
+            maxWidth={contentWidth - reservedWidth}
+            color={palette.onSummary}
+          />
           <Text color="onSummary">{longDate}</Text>
         </View>
         <IconButton
@@ -92,7 +103,7 @@ export function ClockCard(): ReactElement {
           iconColor={palette.summary}
           label={t('home.speakTime')}
           onPress={() => audio.speakTime()}
-          style={{ backgroundColor: palette.onSummary }}
+          style={[{ backgroundColor: palette.onSummary }, isStacked && styles.wideButton]}
         />
       </View>
       {nextStart && <NextStart {...nextStart} today={date} />}
@@ -102,7 +113,9 @@ export function ClockCard(): ReactElement {
 
 const styles = StyleSheet.create({
   clockRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  clock: { flex: 1, alignItems: 'flex-start' },
+  clockColumn: { gap: 8 },
+  clock: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  wideButton: { width: '100%' },
   nextStart: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/appContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { GUTTER, usePalette } from '@/theme/theme';
 
@@ -14,6 +15,7 @@ export const LastAnnouncement = memo(function LastAnnouncement(): ReactElement |
   const { transcript, audio } = useServices();
   const { t } = useLocalizer();
   const palette = usePalette();
+  const { isStacked } = useLayout();
   const text = useStore(transcript.state, (state) => state.lastText);
   if (text === null) return null;
 
@@ -21,7 +23,7 @@ export const LastAnnouncement = memo(function LastAnnouncement(): ReactElement |
     <View
       style={[styles.bar, { backgroundColor: palette.activeSurface, borderColor: palette.outlineVariant }]}
     >
-      <Icon name="message-text-outline" size={20} color={palette.primary} />
+      {!isStacked && <Icon name="message-text-outline" size={20} color={palette.primary} />}
       <ScrollView tabIndex={0} style={styles.scroll}>
         <View accessible role="group" aria-label={t('home.lastAnnouncement', { text })} style={styles.text}>
           <Text variant="titleSmall">{t('formats.quote', { text })}</Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type FlatListProps, StyleSheet, View } from 'react-native';
+import { type FlatListProps, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,13 +50,8 @@ export function VirtualList<Item extends Keyed>({
       ListFooterComponent={<View style={layoutStyles.column}>{footer}</View>}
       contentContainerStyle={[
         layoutStyles.content,
-        styles.content,
         { paddingBottom: bottomPadding ?? GUTTER + insets.bottom },
       ]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 10 },
-});

@@ -58,11 +58,12 @@ export function PeriodPreview({ form, draft }: PeriodFormProps): ReactElement {
         </Caption>
       )}
       <View style={[styles.preview, { backgroundColor: palette.activeSurface }]}>
-        <Text style={layoutStyles.grow}>{t('formats.quote', { text: text || '…' })}</Text>
+        {text ? <Text style={layoutStyles.grow}>{t('formats.quote', { text })}</Text> : null}
         <Button
           icon={playingId ? 'stop' : 'play'}
           label={t(playingId ? 'actions.stop' : 'periodEditor.preview')}
           disabled={!text}
+          style={!text && layoutStyles.grow}
           onPress={togglePlayback}
         />
       </View>

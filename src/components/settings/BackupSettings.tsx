@@ -45,7 +45,12 @@ function RestoreDialog({ backup, onClose }: { backup: OpenedBackup; onClose(): v
             icon="music-note"
             title={t('backup.sounds', { total: soundCount, added: newSoundCount })}
           />
-          <SwitchRow title={t('backup.restoreSettings')} isOn={withSettings} onChange={setWithSettings} />
+          <SwitchRow
+            icon="cog-outline"
+            title={t('backup.restoreSettings')}
+            isOn={withSettings}
+            onChange={setWithSettings}
+          />
         </RowGroup>
         {isPending && <ActivityIndicator aria-label={t('backup.working')} />}
       </DialogContent>

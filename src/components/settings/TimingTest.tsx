@@ -10,7 +10,6 @@ import { SECOND_MS } from '@/scheduling/localTime';
 
 import { Banner } from '../banners/Banner';
 import { Button } from '../controls/Button';
-import { Caption } from '../controls/Text';
 
 function Countdown({ dueAt }: { dueAt: number }): ReactElement {
   const { t, formatter } = useLocalizer();
@@ -47,6 +46,7 @@ export function TimingTest(): ReactElement {
   };
   return (
     <>
+      {!test && <Banner infoIcon="information-outline" message={t('reliability.test.description')} />}
       {test && (isPending ? <Countdown dueAt={test.dueAt} /> : <Result delayMs={test.delayMs} />)}
       <Button
         mode={isPending ? 'outlined' : 'filled'}
@@ -54,7 +54,6 @@ export function TimingTest(): ReactElement {
         label={t(isPending ? 'reliability.test.cancel' : 'reliability.test.title')}
         onPress={() => guardDoubleTap(toggleTest)}
       />
-      <Caption isCentered>{t('reliability.test.description')}</Caption>
     </>
   );
 }

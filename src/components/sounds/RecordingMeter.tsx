@@ -55,7 +55,7 @@ interface RecordingMeterProps {
 /** The recorder's state, its duration and the live input level. */
 export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeterProps): ReactElement {
   const { t, formatter } = useLocalizer();
-  const { contentWidth, isShort } = useLayout();
+  const { contentWidth, isShort, isStacked } = useLayout();
   const palette = usePalette();
   const isRecording = startedAt !== null;
   const getDurationSec = (now: number): number =>
@@ -97,13 +97,19 @@ export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeter
           {t('recorder.limit', { duration: formatStopwatch(MAX_RECORDING_SEC) })}
         </Text>
       </View>
-      <LevelMeter isRecording={isRecording} />
-      <View aria-hidden style={styles.progress}>
-        <ProgressBar
-          animatedValue={durationSec / MAX_RECORDING_SEC}
-          style={[styles.progress, { backgroundColor: palette.outlineVariant }]}
-        />
-      </View>
+      {/* With large text, the graphics would push Record out of view. */}
+      {!isStacked && (
+        <>
+          {' '}
+          <LevelMeter isRecording={isRecording} />
+          <View aria-hidden style={styles.progress}>
+            <ProgressBar
+              animatedValue={durationSec / MAX_RECORDING_SEC}
+              style={[styles.progress, { backgroundColor: palette.outlineVariant }]}
+            />
+          </View>
+        </>
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppContext } from '@/contexts/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Preview } from '@/hooks/usePreview';
 import type { ListedSound } from '@/hooks/useSounds';
@@ -109,6 +110,7 @@ export const SoundCard = memo(function SoundCard({
   const { services } = useAppContext();
   const { t, formatter } = useLocalizer();
   const palette = usePalette();
+  const { isStacked } = useLayout();
   const scheduleNames = useStore(
     services.stores.schedules.state,
     useShallow((schedules) => findSchedulesUsingSound(sound.id, schedules).map((schedule) => schedule.name)),
@@ -124,8 +126,20 @@ export const SoundCard = memo(function SoundCard({
     else void startPreview(sound.id, () => services.audio.previewSound(sound.id));
   };
 
+  const textRow = (
+    <TextRow
+      title={name}
+      description={joinDetails([...states, formatStopwatch(durationSec), usage])}
+      label={joinDetails([name, ...states, formatter.formatDuration(durationSec, 'words'), usage], 'words')}
+    />
+  );
+
   return (
-    <Card isActive={isPlaying} style={[rowStyles.rowWithButton, styles.card]}>
+    <Card
+      isActive={isPlaying}
+      style={[rowStyles.rowWithButton, isStacked ? styles.stackedCard : styles.card]}
+    >
+      {isStacked && <View style={styles.stackedText}>{textRow}</View>}
       {isMissing ? (
         <IconCircle
           name="file-alert-outline"
@@ -140,11 +154,7 @@ export const SoundCard = memo(function SoundCard({
           onPress={togglePlayback}
         />
       )}
-      <TextRow
-        title={name}
-        description={joinDetails([...states, formatStopwatch(durationSec), usage])}
-        label={joinDetails([name, ...states, formatter.formatDuration(durationSec, 'words'), usage], 'words')}
-      />
+      {!isStacked && textRow}
       {(sound.kind === 'record' || sound.kind === 'imported') && (
         <SoundMenu sound={sound} scheduleNames={scheduleNames} />
       )}
@@ -154,4 +164,6 @@ export const SoundCard = memo(function SoundCard({
 
 const styles = StyleSheet.create({
   card: { minHeight: 72, paddingLeft: 12 },
+  stackedCard: { flexWrap: 'wrap', justifyContent: 'space-between', paddingLeft: 12, paddingBottom: 12 },
+  stackedText: { width: '100%', marginLeft: -12, marginRight: 12 },
 });
