@@ -4,9 +4,9 @@ import type { Locator } from '@playwright/test';
 const IDLE_DELAY_MS = 1200;
 
 /**
- * - "response": the control shows its new or pending state. The ripple does not count.
+ * - "response": the control shows its new value, a spinner or a highlight.
  * - "title": a new screen shows its app bar.
- * - "result": the action is finished, and its content is on screen.
+ * - "result": the action is applied, or the new content is rendered, with the first rows of a long list.
  */
 export const TAP_STAGES = ['response', 'title', 'result'] as const;
 type TapStage = (typeof TAP_STAGES)[number];
