@@ -247,3 +247,10 @@ describe('periods', () => {
     expect(createFormatter('de-DE').formatPeriodSummary(period)).toBe('Restzeit, jede Minute');
   });
 });
+
+it.each<[Locale, string]>([
+  ['ja-JP', '9分53秒'],
+  ['zh-CN', '9分钟53秒'],
+])('joins the units of a duration without a space in %s', (locale, expected) => {
+  expect(createFormatter(locale).formatDuration(593)).toBe(expected);
+});

@@ -100,6 +100,7 @@ export const LOCALE_DATA: Record<Locale, LocaleData> = {
     endonym: '简体中文',
     loadDateLocale: () => require('date-fns/locale/zh-CN').zhCN,
     loadCatalog: () => require('./catalogs/zh-CN.json'),
+    unitSeparator: '',
   },
   'ko-KR': {
     endonym: '한국어',

@@ -20,6 +20,7 @@ const SURFACE_TOKENS: ColorToken[] = ['background', 'surface', 'activeSurface'];
 const FILL_PAIRS: [ColorToken, ColorToken][] = [
   ['onPrimary', 'primary'],
   ['onPrimaryContainer', 'primaryContainer'],
+  ['onPrimaryContainer', 'infoContainer'],
   ['onAppBar', 'appBar'],
   ['onSummary', 'summary'],
   ['onErrorContainer', 'errorContainer'],

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLayout } from '@/hooks/useLayout';
@@ -9,7 +10,7 @@ import { IconButton } from '../controls/Button';
 import type { IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import type { Command } from '../controls/Touchable';
-import { ListRow, RowGroup } from '../lists/ListRow';
+import { ListRow, rowStyles } from '../lists/ListRow';
 import { Dialog, DialogActions, DialogContent } from './Dialog';
 
 interface MenuProps {
@@ -20,8 +21,8 @@ interface MenuProps {
 
 function MenuDialog({ title, message, commands, onClose }: MenuProps & { onClose(): void }): ReactElement {
   const guardDoubleTap = useDoubleTapGuard();
-  // Stacked rows have no icons, so they need dividers.
-  const CommandGroup = useLayout().isStacked ? RowGroup : Fragment;
+  // Stacked rows have no icons to tell them apart.
+  const hasDividers = useLayout().isStacked;
   return (
     <Dialog title={title} onClose={onClose}>
       <DialogContent hasRows>
@@ -30,10 +31,11 @@ function MenuDialog({ title, message, commands, onClose }: MenuProps & { onClose
             {message}
           </Text>
         )}
-        <CommandGroup>
-          {commands.map(({ label, icon, isDestructive, onPress }) => (
+
+        {commands.map(({ label, icon, isDestructive, onPress }, index) => (
+          <Fragment key={label}>
+            {hasDividers && index > 0 && <Divider bold style={rowStyles.divider} />}
             <ListRow
-              key={label}
               title={label}
               icon={icon}
               iconColor={isDestructive ? 'error' : 'primary'}
@@ -43,8 +45,8 @@ function MenuDialog({ title, message, commands, onClose }: MenuProps & { onClose
                 guardDoubleTap(onPress);
               }}
             />
-          ))}
-        </CommandGroup>
+          </Fragment>
+        ))}
       </DialogContent>
       <DialogActions onCancel={onClose} />
     </Dialog>

@@ -19,17 +19,19 @@ function describeEntry(entry: HistoryEntry, { t, formatter }: Localizer, style: 
   }
 
   const { onTimeCount, totalCount } = sumDeliveryCounts([entry]);
-  const details = [
+  const summary = [
     formatter.formatRange(startTime, formatter.formatInstant(entry.endedAt), style),
     outcome === 'cancelled' && roundNumber !== null
       ? t('history.stoppedInRound', { number: roundNumber })
       : t(`history.outcomes.${outcome}`),
+  ];
+  const delivery = [
     joinedAt !== null && t('history.joinedAt', { time: formatter.formatInstant(joinedAt) }),
     totalCount > 0 && t('history.onTime', { onTime: onTimeCount, total: totalCount }),
     missedCount > 0 && t('history.missedCount', { count: missedCount }),
   ];
-  if (style === 'words') return joinDetails(details, style);
-  return details.filter(Boolean).join('\n');
+  if (style === 'words') return joinDetails([...summary, ...delivery], style);
+  return [joinDetails(summary), ...delivery].filter(Boolean).join('\n');
 }
 
 /** An entry with a miss links to the reliability checks. */
