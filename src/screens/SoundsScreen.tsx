@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { StorageBanners } from '@/components/banners/StorageBanners';
 import { Caption } from '@/components/controls/Text';
@@ -11,7 +12,7 @@ import { layoutStyles } from '@/components/layouts/layoutStyles';
 import { VirtualList } from '@/components/lists/VirtualList';
 import { SoundCard } from '@/components/sounds/SoundCard';
 import { SoundCreationButtons } from '@/components/sounds/SoundCreationButtons';
-import { useAppContext } from '@/contexts/appContext';
+import { useAppContext, useServices } from '@/contexts/appContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { usePreview } from '@/hooks/usePreview';
 import { useSoundCreation } from '@/hooks/useSoundCreation';
@@ -25,18 +26,29 @@ const SECTIONS = [
   { kinds: ['chime', 'alarm'], titleKey: 'sounds.builtIn' },
 ] as const;
 
+/** Examines the files at each visit. An unchanged result does not render the list again. */
+function useMissingSoundIds(): string[] {
+  const { sounds } = useServices();
+  const [missingIds, setMissingIds] = useState<string[]>([]);
+  useFocusEffect(
+    useCallback(() => {
+      void sounds
+        .findMissingSoundIds()
+        .then((ids) => setMissingIds((previousIds) => (shallow(ids, previousIds) ? previousIds : ids)));
+    }, [sounds]),
+  );
+  return missingIds;
+}
+
 export function SoundsScreen(): ReactElement {
-  const { services, overlays } = useAppContext();
+  const { overlays } = useAppContext();
   const { t } = useLocalizer();
   const { playingId, startPreview } = usePreview();
   const creation = useSoundCreation(undefined, ({ name }) =>
     overlays.showMessage(t('status.saved', { name })),
   );
   const sounds = useSounds();
-  const [missingIds, setMissingIds] = useState<string[]>([]);
-  useFocusEffect(
-    useCallback(() => void services.sounds.findMissingSoundIds().then(setMissingIds), [services]),
-  );
+  const missingIds = useMissingSoundIds();
 
   const ownCount = sounds.length - BUILT_IN_SOUNDS.length;
   const rows = SECTIONS.flatMap(({ kinds, titleKey }) =>
