@@ -57,7 +57,7 @@ export function ReliabilityScreen(): ReactElement {
   const { t } = useLocalizer();
   const { checks, problems, summary } = useReliabilityReport();
   const { backgroundMode } = device.capabilities;
-  // The other modes describe a limit. This one's promise holds only if every check passes.
+  // The "service" text says that the app speaks with the screen off, which a failed check contradicts.
   const isDescriptionTrue = backgroundMode !== 'service' || problems.length === 0;
   useEffect(() => void reliability.refreshChecks(), [reliability]);
 
