@@ -27,7 +27,7 @@ function MicrophoneDenial(): ReactElement {
   const { t } = useLocalizer();
   const [runAction] = useExclusiveAction();
   return (
-    <EmptyState icon="microphone-off" title={t('recorder.microphoneDenied')}>
+    <EmptyState fillsScreen icon="microphone-off" title={t('recorder.microphoneDenied')}>
       <Button
         label={t('actions.openSettings')}
         onPress={() => runAction(() => systemSettings.openPage('app'))}
