@@ -100,7 +100,6 @@ export function RecordingMeter({ startedAt, recordedDurationMs }: RecordingMeter
       {/* With large text, the graphics would push Record out of view. */}
       {!isStacked && (
         <>
-          {' '}
           <LevelMeter isRecording={isRecording} />
           <View aria-hidden style={styles.progress}>
             <ProgressBar
