@@ -18,6 +18,7 @@ export interface Layout {
   isWide: boolean;
   /** Whether a screen must save height to keep its primary action in view. */
   isShort: boolean;
+  isLandscape: boolean;
   hasPermanentDrawer: boolean;
 }
 
@@ -32,6 +33,7 @@ function getLayout({ width, height, fontScale }: ScaledSize): Layout {
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
     isWide: contentWidth / fontScale >= MIN_WIDE_WIDTH,
     isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    isLandscape: width > height,
     hasPermanentDrawer,
   };
 }

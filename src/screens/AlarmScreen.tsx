@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -43,13 +43,11 @@ interface RingingAlarmProps {
 
 function RingingAlarm({ alarm, waitingCount, onDismiss, onSnooze }: RingingAlarmProps): ReactElement {
   const { t, formatter } = useLocalizer();
-  const { width, height } = useWindowDimensions();
-  const { isShort, isStacked } = useLayout();
+  const { isShort, isStacked, isLandscape } = useLayout();
   const { time } = useLocalTime(MINUTE_MS);
   const dismissRef = useRef<View>(null);
   const title = t('alarm.title', { name: alarm.scheduleName });
   const message = alarm.finishMessage || (alarm.label && t('alarm.finished', { name: alarm.label }));
-  const isLandscape = width > height;
 
   return (
     // The back gesture snoozes, so that an accidental one does not lose the alarm.

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useRunTime } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useActiveRuns } from '@/hooks/useRuns';
 import { joinDetails } from '@/i18n/formatter';
@@ -16,7 +17,7 @@ function RunLine({ activeRun, color }: { activeRun: ActiveRun; color: string }):
   const { run, schedule } = activeRun;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useLayout();
   const { digits, detail, label } = describeProgress(activeRun, useRunTime(run), localizer);
   const names = [
     schedule.name,
@@ -28,7 +29,7 @@ function RunLine({ activeRun, color }: { activeRun: ActiveRun; color: string }):
       accessible
       role="group"
       aria-label={joinDetails([...names, label], 'words')}
-      style={width > height && styles.line}
+      style={isLandscape && styles.line}
     >
       <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={{ color }}>
         {joinDetails(names)}
